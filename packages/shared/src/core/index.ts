@@ -1,0 +1,8 @@
+// The part of the package that imports neither zod nor ipaddr.js, for the recipient pages.
+export * from './denials';
+export * from './design-tokens';
+export * from './digits';
+export * from './file-name';
+export * from './limits';
+export * from './links';
+export * from './secret-types';

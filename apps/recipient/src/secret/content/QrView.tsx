@@ -1,0 +1,36 @@
+import { decodeUtf8 } from '@ebbkey/crypto';
+import type { VNode } from 'preact';
+import { useMemo } from 'preact/hooks';
+import { FieldList } from './FieldList';
+import { createQrImage } from './qr-image';
+
+export function QrView({ bytes, onCopied }: { bytes: Uint8Array; onCopied: () => void }): VNode {
+  const { moduleCount, pathData } = useMemo(() => createQrImage(bytes), [bytes]);
+  const text = decodeText(bytes);
+
+  return (
+    <>
+      <svg
+        class="card qr-code"
+        role="img"
+        aria-label="QR code"
+        viewBox={`0 0 ${moduleCount} ${moduleCount}`}
+      >
+        <path d={pathData} />
+      </svg>
+      {/* A phone cannot scan its own screen, so the code's text is offered too. */}
+      {text !== null && (
+        <FieldList fields={[{ label: 'Contents', value: text }]} onCopied={onCopied} />
+      )}
+    </>
+  );
+}
+
+/** Returns `null` for a binary code. */
+function decodeText(bytes: Uint8Array): string | null {
+  try {
+    return decodeUtf8(bytes);
+  } catch {
+    return null;
+  }
+}

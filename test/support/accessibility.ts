@@ -1,0 +1,20 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Runs every axe rule on the page as it is now, and fails with each rule and element named. */
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  // Legacy mode analyses in the page itself instead of opening a second one. No page has a frame.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const summaries = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary ?? ''}`),
+  );
+  expect(summaries).toEqual([]);
+}
+
+/** For a page that follows the system colour scheme. It leaves the light scheme in effect. */
+export async function expectNoAxeViolationsInBothSchemes(page: Page): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expectNoAxeViolations(page);
+  }
+}

@@ -3,6 +3,7 @@ export * from './denials';
 export * from './design-tokens';
 export * from './digits';
 export * from './file-name';
+export * from './file-size';
 export * from './limits';
 export * from './links';
 export * from './secret-types';

@@ -9,6 +9,9 @@ export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
 export const MOBILE_REDIRECT_URI = 'app.ebbkey:/auth/callback';
 /** The path of the web app's `redirect_uri` on the instance's own origin. */
 export const WEB_REDIRECT_PATH = '/app/auth/callback';
+/** Derived from the public key in the extension's manifest, which keeps it stable. */
+export const EXTENSION_ID = 'mfapdlfdmlcfppdhmacleeilpagokipp';
+export const EXTENSION_REDIRECT_URI = `https://${EXTENSION_ID}.chromiumapp.org/`;
 
 export const userSchema = z.object({
   id: idSchema,

@@ -1,24 +1,32 @@
 // Everything that the screens need from the device. The production entry point implements it in
 // src/native/, and the dev entry points pass stand-ins, so this module imports only types.
 import type {
-  BrowserSignIn,
+  AuthorizationResult,
   ClientPlatform,
-  IdentityTokenProvider,
   PickedFile,
+  RequestIdentityCredential,
+  Unsubscribe,
 } from '@ebbkey/client';
 import type { Bytes } from '@ebbkey/crypto';
-import type { ColorScheme, WebAuthnJson } from '@ebbkey/shared';
+import type { ColorScheme, SignInProvider, WebAuthnJson } from '@ebbkey/shared';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** After `denied`, only the system settings can grant the permission. */
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
+export interface BrowserSignInRequest {
+  instanceUrl: string;
+  /** When omitted, the instance chooses. */
+  provider?: SignInProvider;
+}
+
 export interface SignInService {
-  google: IdentityTokenProvider;
+  google: RequestIdentityCredential;
   /** Null on Android, where Apple sign-in uses `browser`. */
-  apple: IdentityTokenProvider | null;
-  browser: BrowserSignIn;
+  apple: RequestIdentityCredential | null;
+  /** Signs in at the instance's `/auth/start` page. Resolves to null on cancellation. */
+  browser: (request: BrowserSignInRequest) => Promise<AuthorizationResult | null>;
 }
 
 export interface ClipboardService {
@@ -93,9 +101,9 @@ export interface PushService {
   requestPermission: () => Promise<PermissionStatus>;
   /**
    * Calls `listener` for each tapped notification, including one tapped before subscribing, such as
-   * the one that launched the app. Returns the function that unsubscribes.
+   * the one that launched the app.
    */
-  subscribeToTaps: (listener: (envelopeId: string) => void) => () => void;
+  subscribeToTaps: (listener: (envelopeId: string) => void) => Unsubscribe;
 }
 
 export interface SystemService {

@@ -1,0 +1,46 @@
+import { UserFacingError, type AuthorizationResult } from '@ebbkey/client';
+import { MOBILE_REDIRECT_URI } from '@ebbkey/shared';
+import { authorize, type AppAuthError } from 'react-native-app-auth';
+import type { BrowserSignInRequest } from '../../services';
+import { catchCancellation } from '../cancellation';
+
+/** What both native modules return with `skipCodeExchange`. The declared result type differs. */
+interface AuthorizationResponse {
+  authorizationCode: string;
+  codeVerifier: string;
+  additionalParameters: { iss?: string };
+}
+
+/** AppAuth generates the PKCE verifier and `state`, and rejects a redirect with another `state`. */
+export async function signInWithBrowser({
+  instanceUrl,
+  provider,
+}: BrowserSignInRequest): Promise<AuthorizationResult | null> {
+  const authorization = authorize({
+    serviceConfiguration: {
+      authorizationEndpoint: `${instanceUrl}/auth/start`,
+      // Required but not called: the client exchanges the code after checking its issuer.
+      tokenEndpoint: `${instanceUrl}/auth/session`,
+    },
+    skipCodeExchange: true,
+    clientId: 'app.ebbkey',
+    redirectUrl: MOBILE_REDIRECT_URI,
+    scopes: [],
+    useNonce: false,
+    additionalParameters: provider ? { provider } : {},
+  });
+  const response = await catchCancellation('appAuth', authorization).catch(throwSignInError);
+  if (response === null) return null;
+
+  const { authorizationCode, codeVerifier, additionalParameters } =
+    response as unknown as AuthorizationResponse;
+  return { authorizationCode, codeVerifier, issuer: additionalParameters.iss ?? null };
+}
+
+function throwSignInError(cause: unknown): never {
+  const message =
+    (cause as AppAuthError).code === 'access_denied'
+      ? 'Sign-in was cancelled or refused. Check that this account may use the instance.'
+      : 'Sign-in didn’t finish in the browser. Try again.';
+  throw new UserFacingError(message, { cause });
+}

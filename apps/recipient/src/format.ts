@@ -1,11 +1,6 @@
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
-export function formatByteSize(sizeBytes: number): string {
-  if (sizeBytes < 1024) return formatCount(sizeBytes, 'byte');
-  if (sizeBytes < 1024 ** 2) return `${Math.round(sizeBytes / 1024)} KB`;
-  return `${Number((sizeBytes / 1024 ** 2).toFixed(1))} MB`;
-}
 export function formatTimeRemaining(ms: number): string {
   const minutes = Math.max(1, Math.round(ms / 60_000));
   if (minutes < 60) return `${minutes} min`;

@@ -1,6 +1,6 @@
+import { formatFileSize } from '@ebbkey/shared/core';
 import { File } from 'lucide';
 import type { VNode } from 'preact';
-import { formatByteSize } from '../format';
 import { Icon } from './Icon';
 
 /** The contents of an element with class `file`. */
@@ -16,7 +16,7 @@ export function FileSummary({
       <Icon icon={File} />
       <span>
         <strong translate={false}>{fileName}</strong>
-        <span class="caption">{formatByteSize(sizeBytes)}</span>
+        <span class="caption">{formatFileSize(sizeBytes)}</span>
       </span>
     </>
   );

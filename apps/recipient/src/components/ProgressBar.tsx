@@ -1,5 +1,5 @@
+import { formatFileSize } from '@ebbkey/shared/core';
 import type { VNode } from 'preact';
-import { formatByteSize } from '../format';
 
 export interface Progress {
   transferredBytes: number;
@@ -13,7 +13,7 @@ export function ProgressBar({ label, progress }: { label: string; progress: Prog
       <progress aria-label={label} value={transferredBytes} max={sizeBytes} />
       <p class="caption">
         <span>
-          {formatByteSize(transferredBytes)} of {formatByteSize(sizeBytes)}
+          {formatFileSize(transferredBytes)} of {formatFileSize(sizeBytes)}
         </span>
         <span>{Math.floor((100 * transferredBytes) / sizeBytes)}%</span>
       </p>

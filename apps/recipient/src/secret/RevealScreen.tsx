@@ -1,15 +1,15 @@
 import type { CheckResponse } from '@ebbkey/shared';
-import { SECRET_TYPE_NAMES } from '@ebbkey/shared/core';
+import { formatFileSize, SECRET_TYPE_NAMES } from '@ebbkey/shared/core';
 import { Eye, ShieldCheck } from 'lucide';
 import type { VNode } from 'preact';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { formatByteSize, formatTimeRemaining } from '../format';
+import { formatTimeRemaining } from '../format';
 
 const SUMMARY_ROWS: Record<string, (summary: CheckResponse) => string> = {
   Contains: ({ type, sizeBytes }) =>
-    SECRET_TYPE_NAMES[type] + (type === 'file' ? ` · ${formatByteSize(sizeBytes)}` : ''),
+    SECRET_TYPE_NAMES[type] + (type === 'file' ? ` · ${formatFileSize(sizeBytes)}` : ''),
   'Can be opened': ({ remainingOpens }) =>
     remainingOpens === 1 ? 'Once' : `${remainingOpens} times`,
   Expires: ({ expiresAt }) => `In ${formatTimeRemaining(Date.parse(expiresAt) - Date.now())}`,

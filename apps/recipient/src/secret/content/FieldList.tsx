@@ -1,3 +1,4 @@
+import type { ContentField } from '@ebbkey/client/open';
 import { Check, Copy } from 'lucide';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
@@ -10,14 +11,8 @@ import { useClipboard } from './use-clipboard';
 /** A fixed length, so that the mask does not give away the password's. */
 const MASK = '•'.repeat(12);
 
-export interface Field {
-  label: string;
-  value: string;
-  isMaskable?: boolean;
-}
-
 interface FieldListProps {
-  fields: Field[];
+  fields: ContentField[];
   /** The labels are the sender's content, so their case is kept and they are not translated. */
   hasVerbatimLabels?: boolean;
   onCopied: () => void;
@@ -33,31 +28,32 @@ export function FieldList({ fields, ...rowProps }: FieldListProps): VNode {
   );
 }
 
-type FieldRowProps = Omit<FieldListProps, 'fields'> & { field: Field };
+type FieldRowProps = Omit<FieldListProps, 'fields'> & { field: ContentField };
 
 function FieldRow({ field, hasVerbatimLabels = false, onCopied }: FieldRowProps): VNode {
-  const { label, value, isMaskable = false } = field;
+  const { name, value, kind } = field;
+  const isMaskable = kind === 'password';
   const [isMasked, setIsMasked] = useState(isMaskable);
   const [copyStatus, copyValue] = useClipboard(value, onCopied);
 
   return (
     <div translate={!hasVerbatimLabels}>
-      <dt class={hasVerbatimLabels ? 'verbatim-label' : 'section-label'}>{label}</dt>
+      <dt class={hasVerbatimLabels ? 'verbatim-label' : 'section-label'}>{name}</dt>
       <dd class="field-value">
         {isMasked ? (
           <pre role="img" aria-label="Hidden">
             {MASK}
           </pre>
         ) : (
-          <SecretValue value={value} />
+          <SecretValue value={value} isLink={kind === 'link'} />
         )}
         <CopyFeedback copyStatus={copyStatus} />
       </dd>
       <dd class="field-buttons">
-        {isMaskable && <MaskToggle fieldLabel={label} isMasked={isMasked} onChange={setIsMasked} />}
+        {isMaskable && <MaskToggle fieldLabel={name} isMasked={isMasked} onChange={setIsMasked} />}
         <IconButton
           icon={copyStatus === 'copied' ? Check : Copy}
-          label={`Copy ${label}`}
+          label={`Copy ${name}`}
           onClick={copyValue}
         />
       </dd>

@@ -1,4 +1,5 @@
 import { decodeUtf8 } from '@ebbkey/crypto';
+import { isHttpUrl } from '@ebbkey/shared/core';
 import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { FieldList } from './FieldList';
@@ -20,7 +21,10 @@ export function QrView({ bytes, onCopied }: { bytes: Uint8Array; onCopied: () =>
       </svg>
       {/* A phone cannot scan its own screen, so the code's text is offered too. */}
       {text !== null && (
-        <FieldList fields={[{ label: 'Contents', value: text }]} onCopied={onCopied} />
+        <FieldList
+          fields={[{ name: 'Contents', value: text, kind: isHttpUrl(text) ? 'link' : 'text' }]}
+          onCopied={onCopied}
+        />
       )}
     </>
   );

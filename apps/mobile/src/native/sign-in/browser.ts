@@ -37,10 +37,7 @@ export async function signInWithBrowser({
   return { authorizationCode, codeVerifier, issuer: additionalParameters.iss ?? null };
 }
 
+/** For a refusal, AppAuth's message is the instance's `error_description`, written for the user. */
 function throwSignInError(cause: unknown): never {
-  const message =
-    (cause as AppAuthError).code === 'access_denied'
-      ? 'Sign-in was cancelled or refused. Check that this account may use the instance.'
-      : 'Sign-in didn’t finish in the browser. Try again.';
-  throw new UserFacingError(message, { cause });
+  throw new UserFacingError((cause as AppAuthError).message, { cause });
 }

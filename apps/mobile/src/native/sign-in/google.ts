@@ -1,5 +1,4 @@
 import { UserFacingError, type IdentityCredential } from '@ebbkey/client';
-import { Platform } from 'react-native';
 import {
   GoogleOneTapSignIn,
   isCancelledResponse,
@@ -7,20 +6,13 @@ import {
 } from 'react-native-nitro-google-signin';
 import { requireBuildSetting } from '../../config';
 
+/** Uses Android's Credential Manager. On iOS, Metro resolves google.ios.ts instead. */
 export async function requestGoogleCredential(nonce: string): Promise<IdentityCredential | null> {
-  GoogleOneTapSignIn.configure({
-    webClientId: requireBuildSetting('googleWebClientId'),
-    iosClientId: Platform.OS === 'ios' ? requireBuildSetting('googleIosClientId') : undefined,
-    nonce,
-  });
-  // Unlike signIn(), this never restores an earlier token, whose nonce the server would refuse.
+  GoogleOneTapSignIn.configure({ webClientId: requireBuildSetting('googleWebClientId'), nonce });
   const response = await GoogleOneTapSignIn.presentExplicitSignIn();
   if (isCancelledResponse(response)) return null;
   if (!isSuccessResponse(response)) {
     throw new UserFacingError('Add a Google account to this phone, then try again.');
   }
-
-  // The identity token is used once, so the library need not keep Google's tokens on the device.
-  await GoogleOneTapSignIn.signOut();
   return { identityToken: response.data.idToken };
 }

@@ -54,7 +54,8 @@ export function getRequiredProtection(policy: Policy | null): keyof Protections 
 
 function checkExpiry(policy: Policy | null, expirySeconds: number): PolicyViolation | null {
   const field = 'expiry';
-  if (expirySeconds < MIN_EXPIRY_SECONDS || expirySeconds > MAX_EXPIRY_SECONDS) {
+  const isInRange = expirySeconds >= MIN_EXPIRY_SECONDS && expirySeconds <= MAX_EXPIRY_SECONDS;
+  if (!isInRange) {
     const prefix = expirySeconds < 0 ? 'That date is in the past. ' : '';
     const message = `${prefix}Expiry must be between 5 minutes and 365 days from now`;
     return { field, code: 'out_of_range', message };

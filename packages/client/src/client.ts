@@ -1,7 +1,7 @@
 import type { CreateSessionRequest, CreateSessionResponse, NonceResponse } from '@ebbkey/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRequestSender } from './api/http';
-import { getErrorMessage, UserFacingError } from './errors';
+import { getErrorMessage, UserFacingError } from './open';
 import type { AuthorizationResult, ClientPlatform, RequestIdentityCredential } from './platform';
 import { createSession, type Session, type SessionEndReason } from './session/session';
 import { createSessionEntry, type StoredSession } from './session/stored-session';
@@ -87,6 +87,9 @@ export function createClient(platform: ClientPlatform): Client {
     restoreState,
     signInWithIdentityToken: async (provider, requestCredential) => {
       const instanceUrl = platform.defaultInstanceUrl;
+      if (instanceUrl === '') {
+        throw new UserFacingError('This build has no default instance. Use Company instance.');
+      }
       const sendRequest = createRequestSender({ instanceUrl });
       const { nonce } = await sendRequest<NonceResponse>('POST', '/auth/nonce');
       const credential = await requestCredential(nonce);

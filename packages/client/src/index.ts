@@ -5,7 +5,6 @@ export * from './auth/authorization';
 export * from './auth/instance-url';
 export * from './client';
 export { canViewResponseAgain, getEnvelopeState } from './envelope-state';
-export { CancelledError, getErrorMessage, UserFacingError } from './errors';
 export * from './format/envelopes';
 export * from './format/secrets';
 export * from './format/settings';
@@ -19,12 +18,16 @@ export * from './forms/qr-image';
 export * from './forms/secret-form';
 export * from './forms/template-form';
 export {
+  CancelledError,
+  getErrorMessage,
+  UserFacingError,
   ApiError,
   listContentFields,
   toContentFile,
   type ContentField,
   type ContentFile,
   type OpenedSecret,
+  type PickedFile,
 } from './open';
 export type * from './platform';
 export * from './secret-state';

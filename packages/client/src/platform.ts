@@ -8,14 +8,6 @@ export interface KeyValueStore {
   removeItem: (key: string) => Promise<void>;
 }
 
-/** A chosen file. Its size is known without reading it, so an oversized one is never read. */
-export interface PickedFile {
-  fileName: string;
-  mimeType: string;
-  sizeBytes: number;
-  readBytes: () => Promise<Bytes>;
-}
-
 /** Ciphertext in the form that the platform's `FormData` uploads without re-encoding it. */
 export interface UploadPart {
   /** A `Blob` in browsers and Node; a reference to a cache file in React Native. */
@@ -31,7 +23,7 @@ export type NotificationSocket = Pick<
 
 /** Everything that the client needs from the phone, the browser or the extension. */
 export interface ClientPlatform {
-  /** An origin without a trailing slash. Only this instance receives Google or Apple tokens. */
+  /** An origin, or empty if the build has none. Only this instance gets Google or Apple tokens. */
   defaultInstanceUrl: string;
   /** Names the holder of an envelope's private key, such as "iPhone" or "Firefox". */
   deviceName: string;

@@ -1,6 +1,5 @@
 export * from './cidr';
 export * from './core';
-export * from './duration';
 export * from './expiry';
 export * from './policy';
 export * from './schemas/access';

@@ -1,5 +1,10 @@
-import { MAX_EXPIRY_SECONDS, MAX_OPENS, MIN_EXPIRY_SECONDS, SECONDS_PER_HOUR } from './core';
-import { formatCount } from './duration';
+import {
+  formatCount,
+  MAX_EXPIRY_SECONDS,
+  MAX_OPENS,
+  MIN_EXPIRY_SECONDS,
+  SECONDS_PER_HOUR,
+} from './core';
 import { OPENS_RANGE_MESSAGE } from './schemas/fields';
 import type { Policy } from './schemas/organisation';
 import type { Protections } from './schemas/templates';

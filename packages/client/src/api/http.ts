@@ -1,6 +1,5 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { CancelledError } from '../errors';
-import { ApiError, createNetworkError, createResponseError } from '../open';
+import axios, { type AxiosProgressEvent, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { CancelledError, ApiError, createNetworkError, createResponseError } from '../open';
 import { recordResponse, type ConnectionStore } from '../stores/connection';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -82,6 +81,10 @@ async function sendWithIdleTimeout<Body>(
     clearTimeout(timer);
     timer = setTimeout(abortRequest, timeoutMs);
   };
+  const handleUploadProgress = ({ progress = 0 }: AxiosProgressEvent): void => {
+    restartTimer();
+    onProgress?.(progress);
+  };
   if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
 
@@ -91,10 +94,8 @@ async function sendWithIdleTimeout<Body>(
       signal: controller.signal,
       validateStatus: null,
       onDownloadProgress: restartTimer,
-      onUploadProgress: ({ progress = 0 }) => {
-        restartTimer();
-        onProgress?.(progress);
-      },
+      // In a service worker, upload progress makes axios stream the body, which needs HTTP/2.
+      onUploadProgress: onProgress && handleUploadProgress,
     });
   } catch (error) {
     if (signal?.aborted) throw new CancelledError('the request was aborted by its signal');

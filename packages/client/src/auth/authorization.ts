@@ -1,7 +1,7 @@
 // The browser sign-in of the web app and the extension. On the phone, AppAuth does this part.
 import { encodeBase64Url, encodeUtf8, generateRandomBytes, type WebCrypto } from '@ebbkey/crypto';
 import type { SignInProvider } from '@ebbkey/shared';
-import { UserFacingError } from '../errors';
+import { UserFacingError } from '../open';
 import type { AuthorizationResult } from '../platform';
 
 const RANDOM_VALUE_BYTES = 32;

@@ -1,6 +1,6 @@
 import { providersResponseSchema, type SignInProvider } from '@ebbkey/shared';
 import { createRequestSender } from '../api/http';
-import { ignoreNotFound, UserFacingError } from '../errors';
+import { ignoreNotFound, UserFacingError } from '../open';
 
 // React Native's URL class neither validates nor normalises, so a pattern parses the address.
 const ADDRESS_PATTERN =

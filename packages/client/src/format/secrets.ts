@@ -1,4 +1,5 @@
 import {
+  formatTimeSpan,
   SECRET_TYPE_NAMES,
   type AccessResult,
   type ColorName,
@@ -9,7 +10,7 @@ import {
 } from '@ebbkey/shared';
 import { getSecretState, isDestroyed } from '../secret-state';
 import { formatMaxOpens, listProtectionNames } from './settings';
-import { formatCountdown, formatDateTime, formatTimeAgo, formatTimeSpan } from './time';
+import { formatCountdown, formatDateTime, formatTimeAgo } from './time';
 
 const SHORT_ID_LENGTH = 4;
 

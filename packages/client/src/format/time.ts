@@ -1,21 +1,8 @@
-import { formatCount } from '@ebbkey/shared';
+import { formatTimeSpan } from '@ebbkey/shared';
 import moment from 'moment';
 
-/** Formats a time span in its nearest unit: "40 s", "54 min", "5 hours", "6 days". */
-export function formatTimeSpan(durationMs: number): string {
-  const duration = moment.duration(Math.max(durationMs, 0));
-  const seconds = Math.ceil(duration.asSeconds());
-  if (seconds < 60) return `${seconds} s`;
-  const minutes = Math.round(duration.asMinutes());
-  if (minutes < 60) return `${minutes} min`;
-  const hours = Math.round(duration.asHours());
-  return hours < 24
-    ? formatCount(hours, 'hour')
-    : formatCount(Math.round(duration.asDays()), 'day');
-}
-
 /** Returns "Expires in 54 min". */
-export function formatCountdown(expiresAt: string, nowMs: number): string {
+export function formatTimeSpandown(expiresAt: string, nowMs: number): string {
   return `Expires in ${formatTimeSpan(moment(expiresAt).diff(nowMs))}`;
 }
 

@@ -23,7 +23,7 @@ import {
   validateIpAllowText,
   type FieldErrors,
 } from './fields';
-import { createContentValues, validateContent, type ContentValues } from './secret-content';
+import { createContentValues, validateContent, type ContentValues } from '../open';
 
 /** Offered when the one-time option is turned off. */
 const SUGGESTED_MAX_OPENS = 3;

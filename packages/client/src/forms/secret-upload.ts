@@ -8,7 +8,7 @@ import {
 } from '@ebbkey/crypto';
 import { splitIpList } from '@ebbkey/shared';
 import type { SecretUpload } from '../api/upload';
-import { readContent } from './secret-content';
+import { readContent } from '../open';
 import { parseMaxOpens, type SecretFormValues } from './secret-form';
 
 /** Builds the request for valid `values`. It holds neither `linkKey`, the PIN nor any plaintext. */

@@ -1,5 +1,6 @@
-// The recipient's side of the protocol. This entry point imports no React, axios or zod.
-export * from './api-error';
+// The part of the client that the public pages share. It imports no React, axios or zod.
+export * from './content-values';
 export * from './content-view';
+export * from './errors';
 export * from './secret-opener';
 export * from './transport';

@@ -14,7 +14,7 @@ import type {
   ProofRequired,
   ReleaseResponse,
 } from '@ebbkey/shared';
-import { createNetworkError, hasStatus } from './api-error';
+import { createNetworkError, hasStatus } from './errors';
 import type { AccessTransport } from './transport';
 
 export interface SecretOpenerOptions {

@@ -8,7 +8,7 @@ import type {
 } from '@ebbkey/shared';
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { getErrorMessage } from '../errors';
+import { getErrorMessage } from '../open';
 import type { Collection } from '../stores/collection';
 import type { ListState, PagedList } from '../stores/paged-list';
 import { useSession } from './context';

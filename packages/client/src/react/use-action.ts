@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { CancelledError, getErrorMessage } from '../errors';
+import { CancelledError, getErrorMessage } from '../open';
 
 export interface Action {
   /** Runs `operation` unless one is already running, so a double tap acts once. Never rejects. */

@@ -17,7 +17,7 @@ import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SendRequest } from '../api/http';
 import { listAllItems } from '../api/list-all';
-import { getErrorMessage } from '../errors';
+import { getErrorMessage } from '../open';
 import type { SessionContext } from './context';
 
 const accountDataSchema = accountSchema.extend({

@@ -15,10 +15,15 @@ import {
 } from '@ebbkey/shared';
 import { createAccessTransport } from '../api/access-transport';
 import { needsPrivateKey } from '../envelope-state';
-import { ignoreNotFound, UserFacingError } from '../errors';
 import { describeMissingKey } from '../format/envelopes';
 import { toEnvelopeSettings, type EnvelopeFormValues } from '../forms/envelope-form';
-import { ApiError, createSecretOpener, type OpenedSecret } from '../open';
+import {
+  ignoreNotFound,
+  UserFacingError,
+  ApiError,
+  createSecretOpener,
+  type OpenedSecret,
+} from '../open';
 import { createCollection, type Collection } from '../stores/collection';
 import type { SessionContext } from './context';
 import type { EnvelopeKeyStore } from './envelope-keys';

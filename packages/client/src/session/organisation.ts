@@ -1,7 +1,7 @@
 import type { Invitation, InvitationPreview, Member, Policy, Role } from '@ebbkey/shared';
 import type { SendRequest } from '../api/http';
 import { listAllItems } from '../api/list-all';
-import { UserFacingError } from '../errors';
+import { UserFacingError } from '../open';
 import { createPagedList, type PagedList } from '../stores/paged-list';
 import type { SendAccountChange } from './account';
 

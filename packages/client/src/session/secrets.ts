@@ -14,11 +14,10 @@ import {
 } from '@ebbkey/shared';
 import type { TransferOptions } from '../api/http';
 import { uploadSecret, type SecretUpload } from '../api/upload';
-import { ignoreNotFound, UserFacingError } from '../errors';
 import { describeLateLock } from '../format/secrets';
 import type { SecretFormValues } from '../forms/secret-form';
 import { encryptSecretForm } from '../forms/secret-upload';
-import { hasStatus } from '../open';
+import { ignoreNotFound, UserFacingError, hasStatus } from '../open';
 import { isDestroyed } from '../secret-state';
 import { createCollection, type Collection } from '../stores/collection';
 import { createPagedList, type PagedList } from '../stores/paged-list';

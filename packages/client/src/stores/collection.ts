@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@ebbkey/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { ignoreNotFound } from '../errors';
+import { ignoreNotFound } from '../open';
 import type { CacheEntry } from './account-cache';
 import { createPagedList, type PagedList } from './paged-list';
 

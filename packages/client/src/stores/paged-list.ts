@@ -1,6 +1,6 @@
 import { MAX_PAGE_SIZE, type Page, type PageQuery } from '@ebbkey/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { getErrorMessage } from '../errors';
+import { getErrorMessage } from '../open';
 
 const FIRST_PAGE_SIZE = 50;
 

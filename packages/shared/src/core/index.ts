@@ -2,6 +2,7 @@
 export * from './denials';
 export * from './design-tokens';
 export * from './digits';
+export * from './duration';
 export * from './file-name';
 export * from './file-size';
 export * from './limits';

@@ -8,6 +8,7 @@ export const MIN_EXPIRY_SECONDS = 5 * SECONDS_PER_MINUTE;
 export const MAX_EXPIRY_SECONDS = 365 * SECONDS_PER_DAY;
 export const MAX_EXPIRY_HOURS = MAX_EXPIRY_SECONDS / SECONDS_PER_HOUR;
 export const MAX_OPENS = 100;
+export const EMAIL_RESEND_INTERVAL_SECONDS = 30;
 
 export const MAX_CONTENT_BYTES: Record<SecretType, number> = {
   text: 262_144,

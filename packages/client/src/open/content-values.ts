@@ -6,9 +6,20 @@ import {
   type SecretContent,
   type StructuredEntry,
 } from '@ebbkey/crypto';
-import { CONTENT_TOO_LARGE_MESSAGES, MAX_CONTENT_BYTES, type SecretType } from '@ebbkey/shared';
-import { UserFacingError } from '../errors';
-import type { PickedFile } from '../platform';
+import {
+  CONTENT_TOO_LARGE_MESSAGES,
+  MAX_CONTENT_BYTES,
+  type SecretType,
+} from '@ebbkey/shared/core';
+import { UserFacingError } from './errors';
+
+/** A chosen file. Its size is known without reading it, so an oversized one is never read. */
+export interface PickedFile {
+  fileName: string;
+  mimeType: string;
+  sizeBytes: number;
+  readBytes: () => Promise<Bytes>;
+}
 
 /** The inputs of every type, so that switching `type` loses nothing. Only one of them is sent. */
 export interface ContentValues {

@@ -2,7 +2,7 @@ import { formatTimeSpan } from '@ebbkey/shared';
 import moment from 'moment';
 
 /** Returns "Expires in 54 min". */
-export function formatTimeSpandown(expiresAt: string, nowMs: number): string {
+export function formatCountdown(expiresAt: string, nowMs: number): string {
   return `Expires in ${formatTimeSpan(moment(expiresAt).diff(nowMs))}`;
 }
 

@@ -87,7 +87,10 @@ export function createCollection<Item extends CollectionItem, Filter extends obj
   }
 
   async function refreshItem(id: string): Promise<Item | null> {
+    const itemAtStart = itemStore.getState().get(id);
     const item = await options.fetchItem(id).catch(ignoreNotFound);
+    // Another response arrived meanwhile, and only a new request can tell which one is current.
+    if (itemStore.getState().get(id) !== itemAtStart) return refreshItem(id);
     setItem(id, item);
     return item;
   }

@@ -1,0 +1,86 @@
+import { useAction } from '@ebbkey/client/react';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../theme';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface ConfirmationTexts {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The heading of the banner that reports a rejection of `onConfirm`. */
+  failureTitle?: string;
+}
+
+interface ConfirmSheetProps extends ConfirmationTexts {
+  isOpen: boolean;
+  isDestructive?: boolean;
+  /** The sheet shows progress until this settles. It closes on success, and shows a failure. */
+  onConfirm: () => Promise<unknown> | undefined;
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  failureTitle = 'That didn’t work',
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
+  const { runAction, isPending, errorMessage, clearError } = useAction();
+
+  function confirmAction(): void {
+    runAction(async () => {
+      await onConfirm();
+      onClose();
+    });
+  }
+
+  function cancelAction(): void {
+    // Closing now would hide a failure that is still to come.
+    if (isPending) return;
+    clearError();
+    onClose();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={cancelAction}>
+      <View style={styles.content}>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text color="textMuted" style={styles.message}>
+          {message}
+        </Text>
+        {errorMessage !== null && (
+          <Banner title={failureTitle} detail={errorMessage} color="danger" />
+        )}
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isPending={isPending}
+          onPress={confirmAction}
+        />
+        <Button
+          label={cancelLabel}
+          variant="secondary"
+          isDisabled={isPending}
+          onPress={cancelAction}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingTop: SPACING.md },
+  message: { marginBottom: SPACING.lg },
+});

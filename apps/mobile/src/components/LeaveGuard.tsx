@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { ConfirmSheet, type ConfirmationTexts } from './ConfirmSheet';
+
+const UNSAVED_CHANGES_TEXTS: ConfirmationTexts = {
+  title: 'Discard your changes?',
+  message: 'What you entered here hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+};
+
+interface LeaveGuardProps {
+  isActive: boolean;
+  texts?: ConfirmationTexts;
+}
+
+/** While `isActive`, asks before the screen closes by Back, a swipe or a navigation call. */
+export function LeaveGuard({
+  isActive,
+  texts = UNSAVED_CHANGES_TEXTS,
+}: LeaveGuardProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <ConfirmSheet
+      {...texts}
+      isOpen={blockedAction !== null}
+      isDestructive
+      onConfirm={() => {
+        if (blockedAction !== null) navigation.dispatch(blockedAction);
+      }}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

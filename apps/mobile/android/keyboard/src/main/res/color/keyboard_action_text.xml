@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<selector xmlns:android="http://schemas.android.com/apk/res/android">
+    <item android:color="@color/keyboard_text_muted" android:state_enabled="false" />
+    <item android:color="@color/keyboard_on_accent" />
+</selector>

@@ -21,20 +21,16 @@ const content: SecretContent = {
 const { header, body } = await encryptContent(crypto, linkKey, content);
 
 function createFileOpener() {
-  const open = vi
-    .fn()
-    .mockResolvedValue({
-      status: 'download_ready',
-      downloadToken: 'token',
-      sizeBytes: body.length,
-    });
-  const release = vi
-    .fn()
-    .mockResolvedValue({
-      status: 'released',
-      ciphertextHeader: encodeBase64Url(header),
-      remainingOpens: 0,
-    });
+  const open = vi.fn().mockResolvedValue({
+    status: 'download_ready',
+    downloadToken: 'token',
+    sizeBytes: body.length,
+  });
+  const release = vi.fn().mockResolvedValue({
+    status: 'released',
+    ciphertextHeader: encodeBase64Url(header),
+    remainingOpens: 0,
+  });
   const download = vi.fn(async ({ offsetBytes, onChunk }: DownloadRequest) =>
     onChunk(body.subarray(offsetBytes)),
   );

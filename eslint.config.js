@@ -21,7 +21,7 @@ const CROSS_WORKSPACE_PATHS = {
 const HEAVY_IMPORTS = {
   regex: '^(react|react-dom|axios|zod|zustand|moment|@ebbkey/(shared|client|client/react))$',
   allowTypeImports: true,
-  message: 'The recipient pages load only @ebbkey/shared/core, crypto and client/open.',
+  message: 'The recipient pages load only @ebbkey/shared/core, crypto and client/{open,browser}.',
 };
 const NATIVE_IMPORTS = {
   regex: '^\\..*/native(/|$)',
@@ -74,12 +74,15 @@ export default defineConfig(
   restrictImports(['packages/shared/src/**'], createPackagePattern('crypto', 'client')),
   restrictImports(['packages/crypto/src/**'], createPackagePattern('client'), HEAVY_IMPORTS),
   restrictImports(['apps/api/src/**'], createPackagePattern('crypto', 'client')),
-  restrictImports(['apps/recipient/src/**', 'packages/client/src/open/**'], HEAVY_IMPORTS),
+  restrictImports(
+    ['apps/recipient/src/**', 'packages/client/src/{open,browser}/**'],
+    HEAVY_IMPORTS,
+  ),
   restrictImports(['apps/mobile/src/**'], NATIVE_IMPORTS, ICON_BARREL_IMPORT),
   {
     // This code runs on Hermes, which lacks these globals and methods.
     files: ['{apps/mobile,packages/*}/src/**'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'packages/client/src/browser/**'],
     rules: {
       'no-restricted-globals': [
         'error',

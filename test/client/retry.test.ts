@@ -1,5 +1,5 @@
 import { CancelledError } from '@ebbkey/client';
-import { afterAll, describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it } from 'vitest';
 import { startInMemoryServer } from '../in-memory-server';
 import { createTestDevice, createTextValues } from './helpers';
 
@@ -10,13 +10,9 @@ afterAll(() => server.stop());
 async function createSecretWithLostResponse() {
   const { session, accountName } = await createTestDevice(server.origin);
   const account = server.getAccount(accountName);
-  account.notificationListeners.add(
-    vi.fn().mockImplementationOnce(() => {
-      throw new Error('failure after the insert');
-    }),
-  );
+  server.network.dropNextResponse('POST /secrets');
   const values = createTextValues();
-  await expect(session.secrets.createSecret(values)).rejects.toThrow('failure after the insert');
+  await expect(session.secrets.createSecret(values)).rejects.toThrow('Can’t reach the server');
   return { session, account, values };
 }
 

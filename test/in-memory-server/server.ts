@@ -5,6 +5,7 @@ import Fastify, { type FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 import { addAccountRoutes } from './account';
 import { addEnvelopeRoutes } from './envelopes';
+import { addNetworkControls } from './network';
 import type { AddOwnerRoute } from './router';
 import { addSecretRoutes } from './secrets';
 import { createAccountRecord, generateId, HttpError, type AccountRecord } from './store';
@@ -23,6 +24,7 @@ export async function startInMemoryServer() {
     limits: { fileSize: Infinity },
   });
   await server.register(websocket);
+  const network = addNetworkControls(server);
 
   /** `dev-token:<name>` signs in to this account. A test may read and change the record. */
   function getAccount(name = 'dev') {
@@ -79,6 +81,7 @@ export async function startInMemoryServer() {
 
   return {
     origin: await server.listen({ host: '127.0.0.1', port: 0 }),
+    network,
     getAccount,
     revokeSessions: () => accountsBySessionToken.clear(),
     stop: () => server.close(),

@@ -38,3 +38,5 @@ export type { CreatedSecret } from './session/secrets';
 export type { Session } from './session/session';
 export { listPendingEnvelopeIds, SESSION_STORAGE_KEY } from './session/stored-session';
 export { THEME_NAMES, THEME_PREFERENCES, type ThemePreference } from './stores/theme';
+export * from './auth/provider-marks';
+export * from './format/template-values';

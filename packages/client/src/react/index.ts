@@ -6,3 +6,5 @@ export * from './use-action';
 export * from './use-clock-value';
 export * from './use-form';
 export * from './use-secret-form';
+export * from './secret-input-props';
+export * from './use-clipboard';

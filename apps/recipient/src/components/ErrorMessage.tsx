@@ -3,8 +3,8 @@ import type { VNode } from 'preact';
 export const ERROR_MESSAGE_ID = 'error';
 
 /** The one error of a form. Its fields refer to it by {@link ERROR_MESSAGE_ID}. */
-export function ErrorMessage({ message }: { message: string | null }): VNode | null {
-  if (message === null) return null;
+export function ErrorMessage({ message }: { message: string | undefined }): VNode | null {
+  if (message === undefined) return null;
   return (
     <p id={ERROR_MESSAGE_ID} class="error" role="alert">
       {message}

@@ -1,11 +1,12 @@
+import type { PickedFile } from '@ebbkey/client/open';
 import { Upload } from 'lucide';
 import type { VNode } from 'preact';
 import { FileSummary } from '../components/FileSummary';
 import { Icon } from '../components/Icon';
 
 interface FileFieldProps {
-  file: File | null;
-  onChange: (file: File | null) => void;
+  file: PickedFile | null;
+  onChange: (file: PickedFile | null) => void;
 }
 
 /** The transparent input covers the whole box, which gives drag and drop without any script. */
@@ -25,14 +26,24 @@ export function FileField({ file, onChange }: FileFieldProps): VNode {
             </span>
           </>
         ) : (
-          <FileSummary fileName={file.name} sizeBytes={file.size} />
+          <FileSummary fileName={file.fileName} sizeBytes={file.sizeBytes} />
         )}
         <input
           id="file"
           type="file"
-          onChange={(event) => onChange(event.currentTarget.files?.[0] ?? null)}
+          onChange={(event) => onChange(toPickedFile(event.currentTarget.files?.[0]))}
         />
       </div>
     </div>
   );
+}
+
+function toPickedFile(file: File | undefined): PickedFile | null {
+  if (file === undefined) return null;
+  return {
+    fileName: file.name,
+    mimeType: file.type,
+    sizeBytes: file.size,
+    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+  };
 }

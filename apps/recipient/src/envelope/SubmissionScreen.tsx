@@ -7,7 +7,7 @@ import { ErrorMessage } from '../components/ErrorMessage';
 import { Notice } from '../components/Notice';
 import { ProgressBar } from '../components/ProgressBar';
 import { Screen } from '../components/Screen';
-import { DraftFields } from './DraftFields';
+import { ContentFields } from './ContentFields';
 import type { EnvelopeSubmitter } from './envelope-submitter';
 import { useSubmissionForm } from './use-submission-form';
 
@@ -41,12 +41,16 @@ export function SubmissionScreen({ envelope, submitter, onSent }: SubmissionScre
       <form
         onSubmit={(event) => {
           event.preventDefault();
-          void form.submitDraft();
+          void form.submitValues();
         }}
       >
         <div>
           <fieldset disabled={form.isBusy}>
-            <DraftFields requestKind={requestKind} draft={form.draft} onChange={form.updateDraft} />
+            <ContentFields
+              requestKind={requestKind}
+              values={form.values}
+              onChange={form.updateValues}
+            />
           </fieldset>
           <ErrorMessage message={form.errorMessage} />
           {form.progress && <ProgressBar label="Uploaded so far" progress={form.progress} />}

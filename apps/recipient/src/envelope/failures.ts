@@ -1,6 +1,5 @@
-import { ApiError } from '@ebbkey/client/open';
+import { ApiError, getErrorMessage } from '@ebbkey/client/open';
 import { GONE_DENIAL } from '@ebbkey/shared/core';
-import { DraftError } from './draft';
 
 export interface Refusal {
   title: string;
@@ -31,8 +30,6 @@ export function findRefusal(error: unknown): Refusal | undefined {
 
 export function getFailureMessage(error: unknown): string {
   const refusal = findRefusal(error);
-  if (refusal) return `Your response wasn’t sent. ${refusal.title}. ${refusal.description}`;
-  if (error instanceof ApiError || error instanceof DraftError) return error.message;
-  // HPKE rejects a public key of low order, which only a damaged link holds.
-  return 'Your response couldn’t be encrypted for this link. Ask for a new one.';
+  if (refusal === undefined) return getErrorMessage(error);
+  return `Your response wasn’t sent. ${refusal.title}. ${refusal.description}`;
 }

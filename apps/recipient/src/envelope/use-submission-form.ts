@@ -1,44 +1,55 @@
-import type { RequestKind } from '@ebbkey/shared/core';
+import {
+  createContentValues,
+  readContent,
+  validateContent,
+  type ContentValues,
+} from '@ebbkey/client/open';
+import { SECRET_TYPE_BY_REQUEST_KIND, type RequestKind } from '@ebbkey/shared/core';
 import { useRef, useState } from 'preact/hooks';
 import type { Progress } from '../components/ProgressBar';
-import { EMPTY_DRAFT, findFileSizeError, readDraft, type Draft } from './draft';
 import type { EnvelopeSubmitter, Submission } from './envelope-submitter';
 import { getFailureMessage } from './failures';
 
 interface SubmissionForm {
-  draft: Draft;
-  errorMessage: string | null;
+  values: ContentValues;
+  errorMessage: string | undefined;
   isBusy: boolean;
   progress: Progress | null;
-  updateDraft: (changes: Partial<Draft>) => void;
-  submitDraft: () => Promise<void>;
+  updateValues: (changes: Partial<ContentValues>) => void;
+  submitValues: () => Promise<void>;
 }
 
-/** The draft survives every failure. */
+/** `values` survives every failure. */
 export function useSubmissionForm(
   submitter: EnvelopeSubmitter,
   requestKind: RequestKind,
   onSent: () => void,
 ): SubmissionForm {
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [values, setValues] = useState(
+    createContentValues(SECRET_TYPE_BY_REQUEST_KIND[requestKind]),
+  );
+  const [errorMessage, setErrorMessage] = useState<string>();
   const [isBusy, setIsBusy] = useState(false);
   const [progress, setProgress] = useState<Progress | null>(null);
   // A retry resends identical bytes, so the server recognises a submission that it already has.
   const submissionRef = useRef<Submission | null>(null);
 
-  function updateDraft(changes: Partial<Draft>): void {
+  function updateValues(changes: Partial<ContentValues>): void {
+    const newValues = { ...values, ...changes };
     submissionRef.current = null;
-    setDraft((current) => ({ ...current, ...changes }));
-    setErrorMessage(findFileSizeError(changes.file ?? null));
+    setValues(newValues);
+    // An oversized file is reported as soon as it is chosen; text only on submission.
+    setErrorMessage(changes.file ? validateContent(newValues) : undefined);
   }
 
-  async function submitDraft(): Promise<void> {
-    if (isBusy) return;
+  async function submitValues(): Promise<void> {
+    const validationError = validateContent(values);
+    setErrorMessage(validationError);
+    if (isBusy || validationError !== undefined) return;
+
     setIsBusy(true);
-    setErrorMessage(null);
     try {
-      submissionRef.current ??= await submitter.sealContent(await readDraft(requestKind, draft));
+      submissionRef.current ??= await submitter.sealContent(await readContent(values));
       await submitter.sendSubmission(submissionRef.current, (transferredBytes, sizeBytes) =>
         setProgress({ transferredBytes, sizeBytes }),
       );
@@ -50,5 +61,5 @@ export function useSubmissionForm(
     }
   }
 
-  return { draft, errorMessage, isBusy, progress, updateDraft, submitDraft };
+  return { values, errorMessage, isBusy, progress, updateValues, submitValues };
 }

@@ -1,18 +1,17 @@
 import type { CheckResponse } from '@ebbkey/shared';
-import { formatFileSize, SECRET_TYPE_NAMES } from '@ebbkey/shared/core';
+import { formatFileSize, formatTimeSpan, SECRET_TYPE_NAMES } from '@ebbkey/shared/core';
 import { Eye, ShieldCheck } from 'lucide';
 import type { VNode } from 'preact';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
-import { formatTimeRemaining } from '../format';
 
 const SUMMARY_ROWS: Record<string, (summary: CheckResponse) => string> = {
   Contains: ({ type, sizeBytes }) =>
     SECRET_TYPE_NAMES[type] + (type === 'file' ? ` · ${formatFileSize(sizeBytes)}` : ''),
   'Can be opened': ({ remainingOpens }) =>
     remainingOpens === 1 ? 'Once' : `${remainingOpens} times`,
-  Expires: ({ expiresAt }) => `In ${formatTimeRemaining(Date.parse(expiresAt) - Date.now())}`,
+  Expires: ({ expiresAt }) => `In ${formatTimeSpan(Date.parse(expiresAt) - Date.now())}`,
 };
 
 interface RevealScreenProps {

@@ -1,4 +1,4 @@
-import { formatCount } from '../format';
+import { formatCount } from '@ebbkey/shared/core';
 
 export function formatRemainingOpens(remainingOpens: number): string {
   return remainingOpens === 0

@@ -57,7 +57,7 @@ export function DigitsForm(props: DigitsFormProps): VNode {
             <MaskToggle fieldLabel="digits" isMasked={isMasked} onChange={setIsMasked} />
           )}
         </div>
-        <ErrorMessage message={isInvalid ? invalidMessage : null} />
+        <ErrorMessage message={isInvalid ? invalidMessage : undefined} />
       </div>
       {/* Directly under the field: a phone's numeric keypad has no Enter and covers the bottom. */}
       <Button type="submit" isBusy={isBusy}>

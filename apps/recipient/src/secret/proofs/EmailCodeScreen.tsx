@@ -1,4 +1,8 @@
-import { INVALID_EMAIL_CODE_MESSAGE, parseEmailCode } from '@ebbkey/shared/core';
+import {
+  EMAIL_RESEND_INTERVAL_SECONDS,
+  INVALID_EMAIL_CODE_MESSAGE,
+  parseEmailCode,
+} from '@ebbkey/shared/core';
 import { Mail } from 'lucide';
 import type { VNode } from 'preact';
 import { useLayoutEffect, useState } from 'preact/hooks';
@@ -6,9 +10,6 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { DigitsForm } from './DigitsForm';
 import type { ProofScreenProps } from './proof-screen-props';
-
-/** The server sends at most one code in this interval, and does not report a skipped one. */
-const RESEND_INTERVAL_SECONDS = 30;
 
 export function EmailCodeScreen({ request, isBusy, onSubmit }: ProofScreenProps): VNode {
   const [firstRequest] = useState(request);
@@ -46,12 +47,15 @@ export function EmailCodeScreen({ request, isBusy, onSubmit }: ProofScreenProps)
   );
 }
 
-/** Restarts for each `request`. It reads the clock, as timers pause while the mail app is open. */
+/**
+ * The server ignores an early resend without saying so, so each `request` restarts this countdown.
+ * It reads the clock instead of counting ticks, because timers pause while the mail app is open.
+ */
 function useResendCountdown(request: object): number {
-  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_INTERVAL_SECONDS);
+  const [remainingSeconds, setRemainingSeconds] = useState(EMAIL_RESEND_INTERVAL_SECONDS);
 
   useLayoutEffect(() => {
-    const endTimeMs = Date.now() + RESEND_INTERVAL_SECONDS * 1_000;
+    const endTimeMs = Date.now() + EMAIL_RESEND_INTERVAL_SECONDS * 1_000;
     const updateCountdown = (): void =>
       setRemainingSeconds(Math.max(0, Math.ceil((endTimeMs - Date.now()) / 1_000)));
     updateCountdown();

@@ -41,7 +41,7 @@ export function SecurityKeyScreen({ request, isBusy, onSubmit }: ProofScreenProp
         </Button>
       }
     >
-      <ErrorMessage message={promptStatus === 'failed' ? NO_ASSERTION_MESSAGE : null} />
+      <ErrorMessage message={promptStatus === 'failed' ? NO_ASSERTION_MESSAGE : undefined} />
     </Screen>
   );
 }

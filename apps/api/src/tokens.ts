@@ -1,4 +1,4 @@
-import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 
 /** Returns 16 random bytes as base64url. */
 export function generateId(): string {
@@ -18,4 +18,9 @@ export function hashToken(token: string): Buffer {
 /** Compares two hashes of equal length in constant time. */
 export function isEqualHash(left: Buffer, right: Buffer): boolean {
   return timingSafeEqual(left, right);
+}
+
+/** Returns the HMAC-SHA256 of a PIN proof or an email code. */
+export function hashProof(key: Buffer | string, proof: string): Buffer {
+  return createHmac('sha256', key).update(proof).digest();
 }

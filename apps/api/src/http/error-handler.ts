@@ -1,0 +1,23 @@
+import type { ErrorBody } from '@ebbkey/shared';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailable } from '../db/database-errors';
+import { createMalformedRequestError, createUnavailableError, HttpError } from './http-error';
+
+/** Answers every failure as `{ code, message }`, without echoing the URL or the body. */
+export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message } = toHttpError(error);
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  reply.errorCode = code;
+  void reply.code(statusCode).send({ code, message } satisfies ErrorBody);
+}
+
+function toHttpError(error: Error): HttpError {
+  if (error instanceof HttpError) return error;
+  if (isDatabaseUnavailable(error)) return createUnavailableError();
+
+  // Fastify and its plugins mark the client's mistakes with a 4xx `statusCode`.
+  const { statusCode = 500, code = 'unreadable body' } = error as Partial<FastifyError>;
+  if (statusCode === 413) return new HttpError(413, 'too_large', 'The request is too large');
+  if (statusCode >= 400 && statusCode < 500) return createMalformedRequestError(code);
+  return new HttpError(500, 'internal_error', 'Something went wrong on the server. Try again.');
+}

@@ -1,0 +1,60 @@
+import { sql } from 'drizzle-orm';
+import { generateId } from '../tokens';
+import type { ReceivedBody } from './ciphertexts';
+import { definePreparedQuery, runTransaction, type Database } from './database';
+import { attachFile } from './files';
+import { notifyChange } from './notifications';
+import { secrets } from './schema/secrets';
+import type { SecretRow } from './secrets';
+
+const { placeholder } = sql;
+
+const secretValues = {
+  id: placeholder('id'),
+  ownerId: placeholder('ownerId'),
+  orgId: placeholder('orgId'),
+  type: placeholder('type'),
+  title: placeholder('title'),
+  sizeBytes: placeholder('sizeBytes'),
+  accessTokenHash: placeholder('accessTokenHash'),
+  hasPin: placeholder('hasPin'),
+  emailCheck: placeholder('emailCheck'),
+  requireKeyIds: placeholder('requireKeyIds'),
+  ipAllow: placeholder('ipAllow'),
+  labelIds: placeholder('labelIds'),
+  maxOpens: placeholder('maxOpens'),
+  createdAt: placeholder('createdAt'),
+  expiresAt: placeholder('expiresAt'),
+};
+
+export type NewSecret = Pick<SecretRow, keyof typeof secretValues> &
+  ReceivedBody & { header: string; pinSalt: Buffer | null; pinHash: Buffer | null };
+
+const getInsertStatement = definePreparedQuery((database) => {
+  const secret = database
+    .$with('secret')
+    .as(database.insert(secrets).values(secretValues).onConflictDoNothing().returning());
+  const ciphertext = database.$with('ciphertext', {}).as(sql`
+    insert into ciphertexts (id, secret_id, header, body, size_bytes, pin_salt, pin_hash)
+    select ${placeholder('ciphertextId')}, id, ${placeholder('header')}, ${placeholder('body')},
+      size_bytes, ${placeholder('pinSalt')}, ${placeholder('pinHash')}
+    from secret, ${notifyChange('secret', secret)}`);
+  return database.with(secret, ciphertext).select().from(secret).prepare('insert_secret');
+});
+
+/** Stores a secret and its ciphertext atomically, or returns `null` if its token is in use. */
+export async function insertSecret(
+  database: Database,
+  newSecret: NewSecret,
+): Promise<SecretRow | null> {
+  const values = { ...newSecret, ciphertextId: generateId() };
+  if (values.fileId === null) {
+    const [row = null] = await getInsertStatement(database).execute(values);
+    return row;
+  }
+  return runTransaction(database, async (transaction) => {
+    const [row = null] = await getInsertStatement(transaction).execute(values);
+    if (row !== null) await attachFile(transaction, values);
+    return row;
+  });
+}

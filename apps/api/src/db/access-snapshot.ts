@@ -1,0 +1,92 @@
+import { SECONDS_PER_HOUR } from '@ebbkey/shared';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { addSeconds } from '../clock';
+import { definePreparedQuery, type Queryable } from './database';
+import { emailCodes, recipientTokens, type RecordedResult } from './schema/access';
+import { ciphertexts } from './schema/ciphertexts';
+import { secrets } from './schema/secrets';
+import type { SecretRow } from './secrets';
+
+const { placeholder } = sql;
+
+/** The period over which attempts and sent email codes are counted. */
+export const RATE_WINDOW_SECONDS = SECONDS_PER_HOUR;
+
+export type EmailCodeRow = typeof emailCodes.$inferSelect;
+export type RecipientTokenRow = typeof recipientTokens.$inferSelect;
+export type CiphertextRow = typeof ciphertexts.$inferSelect;
+export type ResultCounts = Partial<Record<RecordedResult, number>>;
+
+/** What the access checks know about a secret at one `version`. */
+export interface AccessSnapshot {
+  secret: SecretRow;
+  /** `null` once the secret is destroyed. */
+  ciphertext: CiphertextRow | null;
+  /** The results of the client's network for this secret within the rate window. */
+  resultCounts: ResultCounts;
+}
+
+const getSnapshotStatement = definePreparedQuery((database) =>
+  database
+    .select({
+      secret: secrets,
+      ciphertext: ciphertexts,
+      resultCounts: sql<ResultCounts>`(
+        select coalesce(json_object_agg(result, event_count), '{}') from (
+          select result, count(*) as event_count from access_events
+          where secret_id = ${secrets.id} and network = ${placeholder('network')}
+            and at > ${placeholder('windowStart')}
+          group by result
+        ) as results
+      )`,
+    })
+    .from(secrets)
+    .leftJoin(ciphertexts, eq(ciphertexts.secretId, secrets.id))
+    .where(eq(secrets.id, placeholder('secretId')))
+    .prepare('read_access_snapshot'),
+);
+
+export async function readAccessSnapshot(
+  database: Queryable,
+  { secretId, network }: { secretId: string; network: string },
+  now: Date,
+): Promise<AccessSnapshot | null> {
+  const windowStart = addSeconds(now, -RATE_WINDOW_SECONDS);
+  const [snapshot] = await getSnapshotStatement(database).execute({
+    secretId,
+    network,
+    windowStart,
+  });
+  return snapshot ?? null;
+}
+
+// The two reads below follow the snapshot. Every change to their rows increments the secret's
+// `version`, so a decision that saw a newer state than the snapshot fails to commit.
+
+/** Returns the codes sent within the rate window, newest first. */
+export function listRecentEmailCodes(
+  database: Queryable,
+  ciphertextId: string,
+  now: Date,
+): Promise<EmailCodeRow[]> {
+  const windowStart = addSeconds(now, -RATE_WINDOW_SECONDS);
+  return database
+    .select()
+    .from(emailCodes)
+    .where(and(eq(emailCodes.ciphertextId, ciphertextId), gt(emailCodes.sentAt, windowStart)))
+    .orderBy(desc(emailCodes.sentAt));
+}
+
+export async function isRecipientTokenValid(
+  database: Queryable,
+  { ciphertextId, tokenHash, purpose }: Omit<RecipientTokenRow, 'expiresAt'>,
+  now: Date,
+): Promise<boolean> {
+  const condition = and(
+    eq(recipientTokens.ciphertextId, ciphertextId),
+    eq(recipientTokens.tokenHash, tokenHash),
+    eq(recipientTokens.purpose, purpose),
+    gt(recipientTokens.expiresAt, now),
+  );
+  return (await database.$count(recipientTokens, condition)) > 0;
+}

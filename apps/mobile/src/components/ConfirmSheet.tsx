@@ -22,6 +22,8 @@ interface ConfirmSheetProps extends ConfirmationTexts {
   /** The sheet shows progress until this settles. It closes on success, and shows a failure. */
   onConfirm: () => Promise<unknown> | undefined;
   onClose: () => void;
+  /** Shown instead of the question, so that a menu can lead to it within one modal. */
+  menu?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -34,6 +36,7 @@ export function ConfirmSheet({
   isDestructive = false,
   onConfirm,
   onClose,
+  menu,
 }: ConfirmSheetProps): ReactNode {
   const { runAction, isPending, errorMessage, clearError } = useAction();
 
@@ -53,29 +56,31 @@ export function ConfirmSheet({
 
   return (
     <Sheet isOpen={isOpen} onClose={cancelAction}>
-      <View style={styles.content}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-        <Text color="textMuted" style={styles.message}>
-          {message}
-        </Text>
-        {errorMessage !== null && (
-          <Banner title={failureTitle} detail={errorMessage} color="danger" />
-        )}
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isPending={isPending}
-          onPress={confirmAction}
-        />
-        <Button
-          label={cancelLabel}
-          variant="secondary"
-          isDisabled={isPending}
-          onPress={cancelAction}
-        />
-      </View>
+      {menu ?? (
+        <View style={styles.content}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color="textMuted" style={styles.message}>
+            {message}
+          </Text>
+          {errorMessage !== null && (
+            <Banner title={failureTitle} detail={errorMessage} color="danger" />
+          )}
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isPending={isPending}
+            onPress={confirmAction}
+          />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isPending}
+            onPress={cancelAction}
+          />
+        </View>
+      )}
     </Sheet>
   );
 }

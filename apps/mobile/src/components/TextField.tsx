@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   /** For a field that the screen's title already names. Screen readers still get `label`. */
   isLabelHidden?: boolean;
   isMonospace?: boolean;
+  /** Starts a `multiline` field at the height of one line. */
+  isCompact?: boolean;
   /** Shown under the field unless there is an `error`. */
   hint?: string;
   error?: string | null;
@@ -29,6 +31,7 @@ export function TextField({
   label,
   isLabelHidden = false,
   isMonospace = false,
+  isCompact = false,
   hint,
   error,
   accessory,
@@ -57,6 +60,7 @@ export function TextField({
             styles.input,
             isMonospace && styles.monospace,
             inputProps.multiline && styles.multiline,
+            isCompact && styles.compact,
           ]}
         />
         {accessory}
@@ -93,6 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: FONTS.regular,
     fontSize: TEXT_STYLES.body.fontSize,
   },
+  compact: { minHeight: 0 },
   monospace: { fontFamily: FONTS.mono },
   multiline: { minHeight: 112, maxHeight: 224, paddingTop: SPACING.md, textAlignVertical: 'top' },
 }));

@@ -2,6 +2,7 @@ import { SessionProvider, useSessionState } from '@ebbkey/client/react';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { BrandCover } from '../components/BrandCover';
+import { LockProvider } from '../components/locking/LockProvider';
 import { BrandTheme, useTheme } from '../theme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
@@ -21,9 +22,11 @@ export function RootNavigator(): ReactNode {
   }
   return (
     <SessionProvider key={session.sessionToken} session={session}>
-      <ThemedNavigationContainer>
-        <SignedInNavigator />
-      </ThemedNavigationContainer>
+      <LockProvider>
+        <ThemedNavigationContainer>
+          <SignedInNavigator />
+        </ThemedNavigationContainer>
+      </LockProvider>
     </SessionProvider>
   );
 }

@@ -55,6 +55,7 @@ export const FONTS = {
 };
 
 export const TEXT_STYLES = {
+  wordmark: { fontFamily: FONTS.semiBold, fontSize: 52, lineHeight: 64, letterSpacing: -1.5 },
   title: {
     fontFamily: FONTS.semiBold,
     fontSize: FONT_SIZES.title,

@@ -8,3 +8,4 @@ export * from './file-size';
 export * from './limits';
 export * from './links';
 export * from './secret-types';
+export * from './web-tokens';

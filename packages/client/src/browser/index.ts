@@ -1,0 +1,4 @@
+// Code that needs a browser. This entry point imports no React, axios or zod.
+export * from './download';
+export * from './network';
+export * from './qr-image';

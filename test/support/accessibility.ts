@@ -18,3 +18,13 @@ export async function expectNoAxeViolationsInBothSchemes(page: Page): Promise<vo
     await expectNoAxeViolations(page);
   }
 }
+
+/** Shrinks the page to 320 px with text at 200%, and fails if it then scrolls sideways. */
+export async function expectNoOverflowWithLargeText(page: Page): Promise<void> {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const scrollWidth = await page.evaluate(() => {
+    document.documentElement.style.fontSize = '200%';
+    return document.documentElement.scrollWidth;
+  });
+  expect(scrollWidth).toBeLessThanOrEqual(320);
+}

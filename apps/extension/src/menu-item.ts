@@ -1,0 +1,1 @@
+export const MENU_ITEM_TITLE = 'Turn into an Ebbkey link';

@@ -1,0 +1,52 @@
+import type { CreatedSecret } from '@ebbkey/client';
+import { KeyRound, Plus, Settings } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { ScreenHeader } from '../components/ScreenHeader';
+import { CreatePanel } from './create/CreatePanel';
+import { LinkScreen } from './LinkScreen';
+import { RecentPanel } from './recent/RecentPanel';
+import { SettingsPanel } from './SettingsPanel';
+
+const TABS = {
+  create: { label: 'New', title: 'New secret', Icon: Plus },
+  recent: { label: 'Recent', title: 'Recent secrets', Icon: KeyRound },
+  settings: { label: 'Settings', title: 'Settings', Icon: Settings },
+};
+
+export function PopupScreen(): ReactNode {
+  const [currentTab, setCurrentTab] = useState(TABS.create);
+  const [created, setCreated] = useState<CreatedSecret | null>(null);
+
+  function closeLink(): void {
+    setCreated(null);
+    setCurrentTab(TABS.recent);
+  }
+
+  if (created !== null) return <LinkScreen created={created} onDone={closeLink} />;
+  return (
+    <div className="screen">
+      <ScreenHeader title={currentTab.title} />
+      <main className="panel">
+        {/* The form stays mounted, so that its text survives a visit to another tab. */}
+        <div className="panel" hidden={currentTab !== TABS.create}>
+          <CreatePanel submitLabel="Create link" onCreated={setCreated} />
+        </div>
+        {currentTab === TABS.recent && <RecentPanel onCreate={() => setCurrentTab(TABS.create)} />}
+        {currentTab === TABS.settings && <SettingsPanel />}
+      </main>
+      <nav className="tab-bar">
+        {Object.values(TABS).map((tab) => (
+          <button
+            key={tab.label}
+            type="button"
+            aria-current={tab === currentTab && 'page'}
+            onClick={() => setCurrentTab(tab)}
+          >
+            <tab.Icon />
+            {tab.label}
+          </button>
+        ))}
+      </nav>
+    </div>
+  );
+}

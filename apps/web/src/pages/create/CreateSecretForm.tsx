@@ -1,0 +1,71 @@
+import type { CreatedSecret } from '@ebbkey/client';
+import { useSecretForm } from '@ebbkey/client/react';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Form, FormFooter, SubmitButton } from '../../components/form/Form';
+import { LeaveGuard } from '../../components/LeaveGuard';
+import { ErrorNotice } from '../../components/Notice';
+import { OptionalFields } from './OptionalFields';
+import { ContentFields } from './ContentFields';
+import styles from './CreateSecretForm.module.css';
+import { LifetimeFields } from './LifetimeFields';
+import { TypeField } from './TypeField';
+
+interface CreateSecretFormProps {
+  onCreated: (created: CreatedSecret) => void;
+}
+
+export function CreateSecretForm({ onCreated }: CreateSecretFormProps): ReactNode {
+  const form = useSecretForm('text', onCreated);
+  const { values, isSubmitting, submitError } = form;
+
+  return (
+    <Form onSubmit={form.submitForm}>
+      {/* An edit during the upload would not be part of the secret. */}
+      <fieldset className={styles.columns} disabled={isSubmitting}>
+        <div>
+          <TypeField value={values.type} onChange={(type) => form.updateValues({ type })} />
+          <ContentFields form={form} />
+        </div>
+        <div>
+          <LifetimeFields form={form} />
+          <OptionalFields form={form} />
+        </div>
+      </fieldset>
+      <FormFooter
+        status={
+          isSubmitting ? (
+            <UploadProgress fraction={form.uploadProgress} onCancel={form.cancelUpload} />
+          ) : (
+            <ErrorNotice title="No link yet" message={submitError} />
+          )
+        }
+      >
+        <SubmitButton isPending={form.isSubmitting}>
+          {submitError === null ? 'Create link' : 'Retry'}
+        </SubmitButton>
+      </FormFooter>
+      <LeaveGuard isActive={form.isDirty} />
+    </Form>
+  );
+}
+
+function UploadProgress({
+  fraction,
+  onCancel,
+}: {
+  fraction: number;
+  onCancel: () => void;
+}): ReactNode {
+  return (
+    <div className={styles.progress}>
+      <label>
+        Encrypting and uploading · {Math.floor(fraction * 100)}%
+        <progress value={fraction} />
+      </label>
+      <Button variant="quiet" isCompact onClick={onCancel}>
+        Cancel
+      </Button>
+    </div>
+  );
+}

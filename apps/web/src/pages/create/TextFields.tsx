@@ -1,0 +1,97 @@
+import { generatePassword, SECRET_TYPE_CHOICES, type Credentials } from '@ebbkey/client';
+import { useClient, type SecretForm } from '@ebbkey/client/react';
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { FieldRow, TextField } from '../../components/form/Field';
+import styles from './CreateSecretForm.module.css';
+
+const ENCRYPTION_HINT = 'Encrypted in this browser';
+
+export function SecretTextField({ form }: { form: SecretForm }): ReactNode {
+  const { text } = form.values;
+  const [generatedPassword, setGeneratedPassword] = useState<string | null>(null);
+
+  /** Replaces the previously generated password, and never anything that the user typed. */
+  function insertPassword(password: string): void {
+    setGeneratedPassword(password);
+    if (generatedPassword !== null && text.includes(generatedPassword)) {
+      form.updateValues({ text: text.replace(generatedPassword, () => password) });
+    } else {
+      form.updateValues({ text: /\S$/.test(text) ? `${text}\n${password}` : text + password });
+    }
+  }
+
+  return (
+    <div className={styles.secretText}>
+      <TextField
+        label={SECRET_TYPE_CHOICES.text.title}
+        hint={ENCRYPTION_HINT}
+        action={<GeneratePasswordButton onGenerate={insertPassword} />}
+        isMultiline
+        isVerbatim
+        value={text}
+        error={form.errors.content}
+        onChange={(newText) => form.updateValues({ text: newText })}
+      />
+    </div>
+  );
+}
+
+export function CredentialsFields({ form }: { form: SecretForm }): ReactNode {
+  const { credentials } = form.values;
+
+  function updateCredentials(change: Partial<Credentials>): void {
+    form.updateValues({ credentials: { ...credentials, ...change } });
+  }
+
+  return (
+    <>
+      <FieldRow>
+        <TextField
+          label="Username"
+          isVerbatim
+          value={credentials.username}
+          error={form.errors.content}
+          onChange={(username) => updateCredentials({ username })}
+        />
+        <TextField
+          label="Password"
+          action={
+            <GeneratePasswordButton onGenerate={(password) => updateCredentials({ password })} />
+          }
+          isVerbatim
+          value={credentials.password}
+          onChange={(password) => updateCredentials({ password })}
+        />
+      </FieldRow>
+      <TextField
+        label="URL"
+        inputMode="url"
+        isVerbatim
+        value={credentials.url}
+        onChange={(url) => updateCredentials({ url })}
+      />
+      <TextField
+        label="Note"
+        hint={ENCRYPTION_HINT}
+        isMultiline
+        isVerbatim
+        value={credentials.note}
+        onChange={(note) => updateCredentials({ note })}
+      />
+    </>
+  );
+}
+
+function GeneratePasswordButton({
+  onGenerate,
+}: {
+  onGenerate: (password: string) => void;
+}): ReactNode {
+  const { webCrypto } = useClient().platform;
+  return (
+    <Button variant="link" isCompact onClick={() => onGenerate(generatePassword(webCrypto))}>
+      Generate password
+    </Button>
+  );
+}

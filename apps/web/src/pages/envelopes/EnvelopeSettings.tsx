@@ -1,0 +1,53 @@
+import { ENVELOPE_STATE_TEXTS, formatDateTime, SECRET_STATE_TEXTS } from '@ebbkey/client';
+import { useSession } from '@ebbkey/client/react';
+import { formatCount, type Envelope, type EnvelopeState } from '@ebbkey/shared';
+import type { ReactNode } from 'react';
+import { DetailRow, Section } from '../../components/Section';
+import { StatusName } from '../../components/StatusName';
+import text from '../../styles/text.module.css';
+
+interface EnvelopeSettingsProps {
+  envelope: Envelope;
+  state: EnvelopeState;
+}
+
+export function EnvelopeSettings({ envelope, state }: EnvelopeSettingsProps): ReactNode {
+  const { note, createdAt, submittedAt, expiresAt, secret, deviceName } = envelope;
+  const nowMs = useSession().getNowMs();
+
+  return (
+    <>
+      {note !== '' && (
+        <Section title="Note">
+          <p className={text.multiline}>{note}</p>
+        </Section>
+      )}
+      <Section title="Details">
+        <dl>
+          <DetailRow name="State">
+            <StatusName status={ENVELOPE_STATE_TEXTS[state]} />
+          </DetailRow>
+          {state === 'approved' && (
+            <DetailRow name="Response">{describeResponse(secret)}</DetailRow>
+          )}
+          <DetailRow name="Created">
+            {formatDateTime(createdAt, nowMs)} · {deviceName}
+          </DetailRow>
+          {submittedAt !== null && (
+            <DetailRow name="Submitted">{formatDateTime(submittedAt, nowMs)}</DetailRow>
+          )}
+          {state !== 'approved' && state !== 'rejected' && (
+            <DetailRow name="Expires">{formatDateTime(expiresAt, nowMs)}</DetailRow>
+          )}
+        </dl>
+      </Section>
+    </>
+  );
+}
+
+function describeResponse(secret: Envelope['secret']): string {
+  if (secret === null) return 'Deleted';
+  return secret.state === 'active'
+    ? `${formatCount(secret.remainingOpens, 'open')} left`
+    : SECRET_STATE_TEXTS[secret.state].name;
+}

@@ -1,0 +1,39 @@
+import { canEditItem } from '@ebbkey/client';
+import { useAccount, useSession } from '@ebbkey/client/react';
+import { Tag } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { LabelName } from '../../components/Labels';
+import { ItemRow } from '../../components/Section';
+import { DeleteItemButton, EditItemLink } from './ItemButtons';
+import { SettingsList } from './SettingsList';
+
+export function LabelList(): ReactNode {
+  const { account } = useSession();
+  const { user, labels } = useAccount();
+  return (
+    <SettingsList
+      icon={Tag}
+      emptyTitle="No labels yet"
+      description="Group your secrets and filter the list. Recipients never see labels."
+      addLabel="New label"
+      rows={labels.map((label) => (
+        <ItemRow
+          key={label.id}
+          title={<LabelName name={label.name} color={label.color} />}
+          badge={label.isShared ? 'Shared' : null}
+        >
+          {canEditItem(user, label) && (
+            <>
+              <EditItemLink id={label.id} name={label.name} />
+              <DeleteItemButton
+                name={label.name}
+                consequence="Secrets lose this label. Who can open them doesn’t change."
+                onDelete={() => account.deleteLabel(label.id)}
+              />
+            </>
+          )}
+        </ItemRow>
+      ))}
+    />
+  );
+}

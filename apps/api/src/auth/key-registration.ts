@@ -5,7 +5,6 @@ import {
   type RegistrationResponseJSON,
   type WebAuthnCredential,
 } from '@simplewebauthn/server';
-import { decodeAttestationObject } from '@simplewebauthn/server/helpers';
 import * as z from 'zod';
 import type { ApiConfig } from '../config';
 import {
@@ -17,6 +16,7 @@ import { insertSecurityKey } from '../db/security-keys';
 import type { ApiDependencies } from '../dependencies';
 import { HttpError } from '../http/http-error';
 import { generateId } from '../tokens';
+import { hasAttestationCertificate } from './attestation';
 import { getOwnership } from './permissions';
 import { getExpectedOrigins, getRelyingPartyId } from './relying-party';
 
@@ -80,7 +80,7 @@ async function verifyCredential(
   response: RegistrationResponseJSON,
   expectedChallenge: string,
 ): Promise<WebAuthnCredential | null> {
-  if (hasAttestationCertificate(response)) return null;
+  if (hasAttestationCertificate(response.response.attestationObject)) return null;
   const { registrationInfo } = await verifyRegistrationResponse({
     response,
     expectedChallenge,
@@ -89,17 +89,6 @@ async function verifyCredential(
     requireUserVerification: false,
   });
   return registrationInfo?.credential ?? null;
-}
-
-/**
- * The options ask for no attestation. Given a certificate anyway, the library would download the
- * revocation list that it names, from an address that the client chose.
- */
-function hasAttestationCertificate({ response }: RegistrationResponseJSON): boolean {
-  const attestation = decodeAttestationObject(Buffer.from(response.attestationObject, 'base64url'));
-  const format = attestation.get('fmt');
-  const isSelfSigned = format === 'packed' && attestation.get('attStmt').get('x5c') === undefined;
-  return format !== 'none' && !isSelfSigned;
 }
 
 async function requireKeyRegistration(

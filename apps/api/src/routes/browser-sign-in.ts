@@ -37,7 +37,7 @@ export const browserSignInRoutes: RoutePlugin = (server, dependencies, done) => 
   ): Promise<FastifyReply> {
     const context = { ...dependencies, log: reply.log };
     const clientUrl = await finishBrowserSignIn(context, new URLSearchParams(parameters));
-    if (clientUrl === null) return sendSignInPage(reply.status(400), EXPIRED_PAGE);
+    if (clientUrl === null) return sendSignInPage(reply.code(400), EXPIRED_PAGE);
     return reply.redirect(clientUrl, 303);
   }
 
@@ -57,7 +57,7 @@ export const browserSignInRoutes: RoutePlugin = (server, dependencies, done) => 
       schema: {
         summary: 'Start a browser sign-in with PKCE',
         querystring: startQuerySchema,
-        response: { 303: z.null().describe('Redirects to the identity provider') },
+        response: { 303: z.undefined().describe('Redirects to the identity provider') },
       },
     },
     async ({ query, log }, reply) => {

@@ -5,6 +5,7 @@ import {
   labelSchema,
   pageQuerySchema,
 } from '@ebbkey/shared';
+import * as z from 'zod';
 import { getOwnership, requireEditableItem } from '../auth/permissions';
 import { deleteLabel, insertLabel, listLabels, updateLabel } from '../db/labels';
 import type { RoutePlugin } from '../dependencies';
@@ -37,7 +38,7 @@ export const labelRoutes: RoutePlugin = (server, { database, clock }, done) => {
       const ownership = getOwnership(getSession(request), request.body.isShared);
       const label = { ...request.body, id: generateId() };
       await insertLabel(database, { ...label, ...ownership }, clock.now());
-      return reply.status(201).send(label);
+      return reply.code(201).send(label);
     },
   );
 
@@ -62,11 +63,17 @@ export const labelRoutes: RoutePlugin = (server, { database, clock }, done) => {
 
   server.delete(
     '/labels/:id',
-    { schema: { summary: 'Delete a label', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Delete a label',
+        params: idParamsSchema,
+        response: { 204: z.undefined() },
+      },
+    },
     async (request, reply) => {
       await requireEditableItem(database, getSession(request), 'label', request.params.id);
       await deleteLabel(database, request.params.id);
-      return reply.status(204).send();
+      return reply.code(204).send();
     },
   );
 

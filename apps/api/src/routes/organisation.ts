@@ -8,6 +8,7 @@ import {
   policySchema,
   updateMemberRequestSchema,
 } from '@ebbkey/shared';
+import * as z from 'zod';
 import { requireAdminOrgId, requireOrgId } from '../auth/permissions';
 import { listMembers } from '../db/members';
 import { findOrganisation, updatePolicy } from '../db/organisations';
@@ -36,7 +37,7 @@ export const organisationRoutes: RoutePlugin = (server, dependencies, done) => {
     async (request, reply) => {
       const session = getSession(request);
       const organisation = await createOrganisation(dependencies, session, request.body.name);
-      return reply.status(201).send(organisation);
+      return reply.code(201).send(organisation);
     },
   );
 
@@ -100,11 +101,12 @@ export const organisationRoutes: RoutePlugin = (server, dependencies, done) => {
       schema: {
         summary: 'Remove a member (admin) or leave; locks their organisation secrets',
         params: idParamsSchema,
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
       await removeMember(dependencies, getSession(request), request.params.id);
-      return reply.status(204).send();
+      return reply.code(204).send();
     },
   );
 

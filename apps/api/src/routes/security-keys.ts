@@ -8,6 +8,7 @@ import {
   startKeyRegistrationRequestSchema,
   webAuthnJsonSchema,
 } from '@ebbkey/shared';
+import * as z from 'zod';
 import { completeKeyRegistration, createRegistrationOptions } from '../auth/key-registration';
 import { requireAdminOrgId, requireEditableItem } from '../auth/permissions';
 import { insertKeyRegistration } from '../db/key-registrations';
@@ -32,11 +33,17 @@ export const securityKeyRoutes: RoutePlugin = (server, dependencies, done) => {
 
   server.delete(
     '/security-keys/:id',
-    { schema: { summary: 'Remove a security key', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Remove a security key',
+        params: idParamsSchema,
+        response: { 204: z.undefined() },
+      },
+    },
     async (request, reply) => {
       await requireEditableItem(database, getSession(request), 'security key', request.params.id);
       await deleteSecurityKey(database, request.params.id);
-      return reply.status(204).send();
+      return reply.code(204).send();
     },
   );
 
@@ -54,7 +61,7 @@ export const securityKeyRoutes: RoutePlugin = (server, dependencies, done) => {
       if (request.body.isShared) requireAdminOrgId(session);
       const registration = { ...request.body, sessionId: session.id };
       const registrationToken = await insertKeyRegistration(database, registration, clock.now());
-      return reply.status(201).send({ registrationToken });
+      return reply.code(201).send({ registrationToken });
     },
   );
 
@@ -85,7 +92,7 @@ export const securityKeyRoutes: RoutePlugin = (server, dependencies, done) => {
     },
     async ({ body: { registrationToken, credential } }, reply) => {
       const key = await completeKeyRegistration(dependencies, registrationToken, credential);
-      return reply.status(201).send(key);
+      return reply.code(201).send(key);
     },
   );
 

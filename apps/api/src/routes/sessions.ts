@@ -4,6 +4,7 @@ import {
   nonceResponseSchema,
   revokeSessionsResponseSchema,
 } from '@ebbkey/shared';
+import * as z from 'zod';
 import { signInWithAuthorizationCode } from '../auth/browser-sign-in';
 import { signInWithIdentityToken } from '../auth/sign-in';
 import { deleteOtherSessions, deleteSession, insertSession } from '../db/sessions';
@@ -46,10 +47,14 @@ export const sessionRoutes: RoutePlugin = (server, dependencies, done) => {
     },
   );
 
-  server.delete('/auth/session', { schema: { summary: 'Sign out' } }, async (request, reply) => {
-    await deleteSession(database, getSession(request));
-    return reply.status(204).send();
-  });
+  server.delete(
+    '/auth/session',
+    { schema: { summary: 'Sign out', response: { 204: z.undefined() } } },
+    async (request, reply) => {
+      await deleteSession(database, getSession(request));
+      return reply.code(204).send();
+    },
+  );
 
   server.delete(
     '/auth/other-sessions',

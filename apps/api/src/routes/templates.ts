@@ -7,6 +7,7 @@ import {
   templateSchema,
   type Template,
 } from '@ebbkey/shared';
+import * as z from 'zod';
 import type { Session } from '../auth/authenticate';
 import { getOwnership, requireEditableItem, requireOwnedItems } from '../auth/permissions';
 import type { Database } from '../db/database';
@@ -59,7 +60,7 @@ export const templateRoutes: RoutePlugin = (server, { database, clock }, done) =
       const template = { ...request.body, id: generateId() };
       await assertValidTemplate(database, session, template);
       await insertTemplate(database, { ...template, ...ownership }, clock.now());
-      return reply.status(201).send(template);
+      return reply.code(201).send(template);
     },
   );
 
@@ -85,11 +86,17 @@ export const templateRoutes: RoutePlugin = (server, { database, clock }, done) =
 
   server.delete(
     '/templates/:id',
-    { schema: { summary: 'Delete a template', params: idParamsSchema } },
+    {
+      schema: {
+        summary: 'Delete a template',
+        params: idParamsSchema,
+        response: { 204: z.undefined() },
+      },
+    },
     async (request, reply) => {
       await requireEditableItem(database, getSession(request), 'template', request.params.id);
       await deleteTemplate(database, request.params.id);
-      return reply.status(204).send();
+      return reply.code(204).send();
     },
   );
 

@@ -1,4 +1,5 @@
 import { accountSchema } from '@ebbkey/shared';
+import * as z from 'zod';
 import { findOrganisation } from '../db/organisations';
 import { deleteUser } from '../db/users';
 import type { RoutePlugin } from '../dependencies';
@@ -20,7 +21,12 @@ export const userRoutes: RoutePlugin = (server, dependencies, done) => {
 
   server.delete(
     '/account',
-    { schema: { summary: 'Delete the account and destroy everything that it owns' } },
+    {
+      schema: {
+        summary: 'Delete the account and destroy everything that it owns',
+        response: { 204: z.undefined() },
+      },
+    },
     async (request, reply) => {
       const session = getSession(request);
       if (session.orgId !== null) await removeMember(dependencies, session, session.userId);
@@ -32,7 +38,7 @@ export const userRoutes: RoutePlugin = (server, dependencies, done) => {
           request.log.error({ reason: String(error) }, 'Apple grant revocation failed');
         });
       }
-      return reply.status(204).send();
+      return reply.code(204).send();
     },
   );
 

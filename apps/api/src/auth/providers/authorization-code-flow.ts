@@ -18,7 +18,7 @@ export function createClientConfiguration(
   { fetch }: ProviderContext,
 ): openid.Configuration {
   const configuration = new openid.Configuration(serverMetadata, clientId, clientSecret);
-  configuration[openid.customFetch] = fetch;
+  configuration[openid.customFetch] = fetch as openid.CustomFetch;
   configuration.timeout = PROVIDER_TIMEOUT_SECONDS;
   return configuration;
 }

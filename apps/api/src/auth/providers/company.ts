@@ -14,7 +14,7 @@ export function createCompanyProvider(
   // Discovery waits for the first sign-in, so the API starts while the provider is down.
   async function getConfiguration(): Promise<openid.Configuration> {
     configuration ??= await openid.discovery(new URL(issuer), clientId, clientSecret, undefined, {
-      [openid.customFetch]: context.fetch,
+      [openid.customFetch]: context.fetch as openid.CustomFetch,
       timeout: PROVIDER_TIMEOUT_SECONDS,
     });
     return configuration;

@@ -19,8 +19,8 @@ export interface ConfirmationTexts {
 interface ConfirmSheetProps extends ConfirmationTexts {
   isOpen: boolean;
   isDestructive?: boolean;
-  /** The sheet shows progress until this settles. It closes on success, and shows a failure. */
-  onConfirm: () => Promise<unknown> | undefined;
+  /** If it returns a promise, the sheet shows progress, then closes or shows the failure. */
+  onConfirm: () => unknown;
   onClose: () => void;
   /** Shown instead of the question, so that a menu can lead to it within one modal. */
   menu?: ReactNode;

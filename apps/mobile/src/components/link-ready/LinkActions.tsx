@@ -8,8 +8,8 @@ import { ErrorText } from '../ErrorText';
 import type { LinkSharing } from './use-link-sharing';
 
 /** Copy, Show QR and Share, for a screen's footer. */
-export function LinkActions({ link, sharing }: { link: string; sharing: LinkSharing }): ReactNode {
-  const isCopied = sharing.copiedText === link;
+export function LinkActions({ sharing }: { sharing: LinkSharing }): ReactNode {
+  const isCopied = sharing.copyStatus === 'copied';
   return (
     <>
       <ErrorText message={sharing.errorMessage} />

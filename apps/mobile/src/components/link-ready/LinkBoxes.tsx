@@ -4,12 +4,13 @@ import { CORNER_RADIUS, createThemedStyles, SPACING } from '../../theme';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { Touchable } from '../Touchable';
+import { useClipboard } from '../use-clipboard';
 import type { LinkSharing } from './use-link-sharing';
 
 /** Hides the key from onlookers, unless the clipboard has failed and the user must select it. */
 export function LinkBox({ link, sharing }: { link: string; sharing: LinkSharing }): ReactNode {
   const styles = useStyles();
-  if (sharing.hasCopyFailed) {
+  if (sharing.copyStatus === 'failed') {
     return (
       <View style={styles.box}>
         <Text variant="monoCaption" selectable style={styles.text}>
@@ -27,19 +28,21 @@ export function LinkBox({ link, sharing }: { link: string; sharing: LinkSharing 
   );
 }
 
-export function PinBox({ pin, sharing }: { pin: string; sharing: LinkSharing }): ReactNode {
+export function PinBox({ pin }: { pin: string }): ReactNode {
+  const { copyText, copyStatus } = useClipboard();
+  const isRevealed = copyStatus === 'failed';
   const styles = useStyles();
   return (
     <View style={styles.box}>
       <Text variant="sectionLabel" color="textMuted">
         PIN
       </Text>
-      <Text variant="monoCaption" selectable={sharing.hasCopyFailed} style={styles.text}>
-        {sharing.hasCopyFailed ? pin : '•'.repeat(pin.length)}
+      <Text variant="monoCaption" selectable={isRevealed} style={styles.text}>
+        {isRevealed ? pin : '•'.repeat(pin.length)}
       </Text>
       <TextButton
-        label={sharing.copiedText === pin ? 'PIN copied' : 'Copy PIN'}
-        onPress={() => sharing.copyText(pin)}
+        label={copyStatus === 'copied' ? 'PIN copied' : 'Copy PIN'}
+        onPress={() => copyText(pin)}
       />
     </View>
   );

@@ -48,7 +48,7 @@ export function LinkReadyView({
             <TextButton label="Done" variant="bodyStrong" color="text" onPress={onDone} />
           </View>
         }
-        footer={<LinkActions link={link} sharing={sharing} />}
+        footer={<LinkActions sharing={sharing} />}
       >
         <FadeInView style={styles.content}>
           <Text variant="title" role="heading" isCentered>
@@ -61,7 +61,7 @@ export function LinkReadyView({
             {sharing.isQrCodeShown ? <LinkQrCode link={link} /> : <Logo />}
           </View>
           <LinkBox link={link} sharing={sharing} />
-          {pin !== null && <PinBox pin={pin} sharing={sharing} />}
+          {pin !== null && <PinBox pin={pin} />}
           <Text variant="caption" color="textMuted" isCentered>
             {note}
           </Text>

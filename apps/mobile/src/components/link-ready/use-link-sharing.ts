@@ -1,47 +1,42 @@
-import { useAction } from '@ebbkey/client/react';
+import { useAction, type ClipboardAction } from '@ebbkey/client/react';
 import { useState } from 'react';
 import { useServices } from '../../services-context';
 import { useClipboard } from '../use-clipboard';
 
-const COPY_FAILURE_MESSAGE = 'Couldn’t copy. Select the text above, or use Share.';
+const COPY_FAILURE_MESSAGE = 'Couldn’t copy. Select the link above, or use Share.';
 
 export interface LinkSharing {
   copyLink: () => void;
-  /** Copies something other than the link, so it does not change `isShared`. */
-  copyText: (text: string) => void;
   shareLink: () => void;
   toggleQrCode: () => void;
   /** Whether the link has been copied, shared or shown as a QR code. */
   isShared: boolean;
   isQrCodeShown: boolean;
-  copiedText: string | null;
-  hasCopyFailed: boolean;
+  copyStatus: ClipboardAction['copyStatus'];
   errorMessage: string | null;
 }
 
 export function useLinkSharing(link: string): LinkSharing {
   const { shareSheet } = useServices();
-  const { copyText, copiedText, hasFailed } = useClipboard();
-  const share = useAction();
   const [isShared, setIsShared] = useState(false);
   const [isQrCodeShown, setIsQrCodeShown] = useState(false);
+  const { copyText, copyStatus } = useClipboard(() => setIsShared(true));
+  const share = useAction();
 
-  function recordResult(isSuccess: boolean): void {
-    if (isSuccess) setIsShared(true);
+  async function shareLink(): Promise<void> {
+    if (await shareSheet.shareText(link)) setIsShared(true);
   }
 
   return {
-    copyLink: () => void copyText(link).then(recordResult),
-    copyText: (text) => void copyText(text),
-    shareLink: () => share.runAction(() => shareSheet.shareText(link).then(recordResult)),
+    copyLink: () => copyText(link),
+    shareLink: () => share.runAction(shareLink),
     toggleQrCode: () => {
       setIsQrCodeShown(!isQrCodeShown);
       setIsShared(true);
     },
     isShared,
     isQrCodeShown,
-    copiedText,
-    hasCopyFailed: hasFailed,
-    errorMessage: hasFailed ? COPY_FAILURE_MESSAGE : share.errorMessage,
+    copyStatus,
+    errorMessage: copyStatus === 'failed' ? COPY_FAILURE_MESSAGE : share.errorMessage,
   };
 }

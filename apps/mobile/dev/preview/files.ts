@@ -1,0 +1,34 @@
+import { sanitizeFileName } from '@ebbkey/shared';
+import type { FileService } from '../../src/services';
+
+/** Opens the browser's file chooser. Resolves with `null` on cancellation. */
+export function chooseFile(accept = ''): Promise<File | null> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file', accept });
+    input.onchange = () => resolve(input.files?.[0] ?? null);
+    input.oncancel = () => resolve(null);
+    input.click();
+  });
+}
+
+export const fileService: FileService = {
+  pickFile: async () => {
+    const file = await chooseFile();
+    if (file === null) return null;
+    return {
+      fileName: file.name,
+      mimeType: file.type,
+      sizeBytes: file.size,
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    };
+  },
+  saveFile: (fileName, bytes) => {
+    const href = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));
+    Object.assign(document.createElement('a'), {
+      href,
+      download: sanitizeFileName(fileName),
+    }).click();
+    URL.revokeObjectURL(href);
+    return Promise.resolve(true);
+  },
+};

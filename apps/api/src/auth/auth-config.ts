@@ -1,4 +1,4 @@
-import { createPrivateKey } from 'node:crypto';
+import { createPrivateKey, type KeyObject } from 'node:crypto';
 import * as z from 'zod';
 
 /** The variables of one group are set together or not at all. */
@@ -26,15 +26,19 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'expected SHA-256 fingerprints as colon-separated hex');
 
-const privateKeySchema = z.string().transform((pem, context) => {
+function parsePrivateKey(pem: string): KeyObject | null {
   try {
     // Docker's env files cannot hold line breaks, so the two characters \n stand for one.
     return createPrivateKey(pem.replaceAll('\\n', '\n'));
   } catch {
-    context.addIssue('expected the PEM text of a .p8 key');
-    return z.NEVER;
+    return null;
   }
-});
+}
+
+const privateKeySchema = z
+  .string()
+  .transform(parsePrivateKey)
+  .pipe(z.custom<KeyObject>((key) => key !== null, 'expected the PEM text of a .p8 key'));
 
 const variablesSchema = z.object({
   ALLOWED_EMAIL_DOMAINS: createListSchema(domainSchema),
@@ -69,7 +73,7 @@ export interface AppleConfig {
   servicesId: string;
   teamId: string;
   keyId: string;
-  privateKey: z.infer<typeof privateKeySchema>;
+  privateKey: KeyObject;
 }
 
 export interface AuthConfig {

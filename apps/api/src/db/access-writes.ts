@@ -3,7 +3,7 @@ import type { ClientAddress } from '../http/client-address';
 import type { EmailCodeRow, RecipientTokenRow } from './access-snapshot';
 import { deleteCiphertexts } from './ciphertexts';
 import { definePreparedQuery, runTransaction, type Database, type Queryable } from './database';
-import { notifyChange } from './notifications';
+import { notifySecretChange } from './notifications';
 import { emailCodes, recipientTokens, type RecordedResult } from './schema/access';
 import { secrets } from './schema/secrets';
 import { nextVersion } from './secret-locks';
@@ -41,6 +41,7 @@ const getWriteStatement = definePreparedQuery((database) => {
       .returning({
         id: secrets.id,
         ownerId: secrets.ownerId,
+        envelopeId: secrets.envelopeId,
         state: secrets.state,
         version: secrets.version,
       }),
@@ -49,7 +50,7 @@ const getWriteStatement = definePreparedQuery((database) => {
     insert into access_events (owner_id, secret_id, secret_version, at, ip, network, result)
     select owner_id, id, version, ${placeholder('now')}, ${placeholder('ip')},
       ${placeholder('network')}, ${placeholder('result')}
-    from secret, ${notifyChange('secret', secret)}
+    from secret, ${notifySecretChange(secret)}
     where ${placeholder('result')}::text is not null`);
   const destruction = database
     .$with('destruction', {})
@@ -70,8 +71,15 @@ export function commitAccessWrite(
   { secret, address, now }: { secret: SecretRow; address: ClientAddress; now: Date },
   write: AccessWrite,
 ): Promise<boolean> {
-  const { result = null, proofChanges = [] } = write;
-  const values = { ...secret, ...write.secretChanges, ...address, now, result };
+  const values = {
+    ...secret,
+    ...write.secretChanges,
+    ...address,
+    now,
+    result: write.result ?? null,
+  };
+  // Destruction takes every email code and token with it, which leaves none to change.
+  const proofChanges = values.state === 'exhausted' ? [] : (write.proofChanges ?? []);
 
   async function executeWrite(queryable: Queryable): Promise<boolean> {
     const updatedRows = await getWriteStatement(queryable).execute(values);

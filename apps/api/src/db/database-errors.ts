@@ -8,6 +8,8 @@ import pg from 'pg';
  */
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|25006|28|3D|40|53|55000|57)/;
 
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
+
 export class DatabaseUnavailableError extends Error {
   override readonly name = 'DatabaseUnavailableError';
 
@@ -21,4 +23,13 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   // pg reports a refused, lost or timed-out connection as a plain `Error`.
   if (!(error.cause instanceof pg.DatabaseError)) return true;
   return TRANSIENT_SQLSTATE_PATTERN.test(error.cause.code ?? '');
+}
+
+/** Whether a write referred to a row, such as its user, that another request had just deleted. */
+export function isReferencedRowMissing(error: unknown): boolean {
+  return (
+    error instanceof DrizzleQueryError &&
+    error.cause instanceof pg.DatabaseError &&
+    error.cause.code === FOREIGN_KEY_VIOLATION_SQLSTATE
+  );
 }

@@ -2,7 +2,7 @@ import { SECONDS_PER_DAY, type DeletedSecret, type Page, type PageQuery } from '
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { addSeconds } from '../clock';
 import type { Queryable } from './database';
-import { notifyChange } from './notifications';
+import { notifySecretChange } from './notifications';
 import { createKeyset } from './paging';
 import { deletedSecrets, secrets } from './schema/secrets';
 import { isOwnedSecret, type OwnedId } from './secrets';
@@ -18,7 +18,7 @@ export async function deleteSecret(
   const { rowCount } = await database.execute(sql`
     with deleted as (
       delete from secrets where ${isOwnedSecret(ownedId)}
-      returning id, owner_id, ${notifyChange('secret', secrets)}
+      returning id, owner_id, ${notifySecretChange(secrets)}
     )
     insert into deleted_secrets (id, owner_id, deleted_at) select id, owner_id, ${now} from deleted`);
   return rowCount === 1;

@@ -13,10 +13,11 @@ import { deleteCiphertexts, type ReceivedBody } from './ciphertexts';
 import { runTransaction, type Database, type Queryable } from './database';
 import { isOwnedEnvelope, type EnvelopeRow } from './envelopes';
 import { attachFile } from './files';
-import { notifyChange } from './notifications';
+import { notifyEnvelopeChange, notifySecretChange } from './notifications';
 import { ciphertexts } from './schema/ciphertexts';
 import { envelopes } from './schema/envelopes';
 import { secrets } from './schema/secrets';
+import { selectOwnerOrgId } from './secret-insertion';
 import type { OwnedId } from './secrets';
 import { hasCurrentState } from './states';
 
@@ -49,13 +50,8 @@ export function insertResponse(
   });
 }
 
-/** Turns a submitted response into a secret of the organisation `orgId`. */
-export function approveResponse(
-  database: Database,
-  ownedId: OwnedId,
-  orgId: string | null,
-  now: Date,
-): Promise<void> {
+/** Turns a submitted response into a secret. */
+export function approveResponse(database: Database, ownedId: OwnedId, now: Date): Promise<void> {
   return runTransaction(database, async (transaction) => {
     const changes = { state: 'approved' } as const;
     const envelope = await updateEnvelope(transaction, ownedId, 'submitted', changes, now);
@@ -76,7 +72,7 @@ export function approveResponse(
       .values({
         id: secretId,
         ownerId: envelope.ownerId,
-        orgId,
+        orgId: selectOwnerOrgId(envelope.ownerId),
         envelopeId: envelope.id,
         type: SECRET_TYPE_BY_REQUEST_KIND[envelope.requestKind],
         title: RESPONSE_SECRET_TITLE,
@@ -86,7 +82,7 @@ export function approveResponse(
         createdAt: now,
         expiresAt: addSeconds(now, envelope.resultExpiryHours * SECONDS_PER_HOUR),
       })
-      .returning({ notification: notifyChange('secret', secrets) });
+      .returning({ notification: notifySecretChange(secrets) });
     await transaction.update(ciphertexts).set({ secretId, envelopeId: null }).where(isResponse);
   });
 }
@@ -134,7 +130,7 @@ async function updateEnvelope(
     .where(and(isOwnedEnvelope(ownedId), hasCurrentState(envelopes, [expectedState], now)))
     .returning({
       ...getTableColumns(envelopes),
-      notification: notifyChange('envelope', envelopes),
+      notification: notifyEnvelopeChange(envelopes),
     });
   return row ?? null;
 }

@@ -2,7 +2,7 @@ import type { Envelope, EnvelopeFilter, Page, PageQuery } from '@ebbkey/shared';
 import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { runTransaction, type Database, type Queryable } from './database';
 import { deleteSecret } from './deleted-secrets';
-import { notifyChange } from './notifications';
+import { notifyEnvelopeChange } from './notifications';
 import { createKeyset } from './paging';
 import { envelopes } from './schema/envelopes';
 import { secrets } from './schema/secrets';
@@ -28,7 +28,7 @@ export async function insertEnvelope(
     .onConflictDoNothing()
     .returning({
       ...getTableColumns(envelopes),
-      notification: notifyChange('envelope', envelopes),
+      notification: notifyEnvelopeChange(envelopes),
     });
   return row === undefined ? null : toEnvelope(row, null, values.createdAt);
 }
@@ -111,7 +111,7 @@ export function deleteEnvelope(database: Database, ownedId: OwnedId, now: Date):
     await transaction
       .delete(envelopes)
       .where(isOwnedEnvelope(ownedId))
-      .returning({ notification: notifyChange('envelope', envelopes) });
+      .returning({ notification: notifyEnvelopeChange(envelopes) });
     return true;
   });
 }

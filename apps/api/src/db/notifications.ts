@@ -1,38 +1,42 @@
 // PostgreSQL delivers a NOTIFY to every API process when, and only if, its transaction commits.
-import type { Notification } from '@ebbkey/shared';
+// Each `notify` function returns an expression, so that it can be part of the statement that writes.
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Queryable } from './database';
 
 export const NOTIFICATION_CHANNEL = 'ebbkey_notifications';
 
-export interface ChannelMessage {
-  userId: string;
-  notification: Notification | { type: 'sessions_revoked' };
+export type ChannelMessage = { userId: string } & (
+  | { type: 'secret'; id: string; envelopeId: string | null }
+  | { type: 'envelope'; id: string }
+  | { type: 'refresh' }
+  | { type: 'sessions_revoked' }
+);
+
+export function notifySecretChange({
+  id,
+  ownerId,
+  envelopeId,
+}: Record<'id' | 'ownerId' | 'envelopeId', SQLWrapper>): SQL {
+  return notifyUser(ownerId, sql`'type', 'secret', 'id', ${id}, 'envelopeId', ${envelopeId}`);
 }
 
-/** An expression for a `RETURNING` list, so that a write and its notification are one statement. */
-export function notifyChange(
-  type: 'secret' | 'envelope',
-  table: Record<'id' | 'ownerId', SQLWrapper>,
-): SQL {
-  return notifyUser(
-    table.ownerId,
-    sql`json_build_object('type', ${type}::text, 'id', ${table.id})`,
-  );
+export function notifyEnvelopeChange({ id, ownerId }: Record<'id' | 'ownerId', SQLWrapper>): SQL {
+  return notifyUser(ownerId, sql`'type', 'envelope', 'id', ${id}`);
 }
 
 /** For a write to many rows. PostgreSQL sends a transaction's identical messages only once. */
 export function notifyRefresh(ownerId: SQLWrapper): SQL {
-  return notifyUser(ownerId, sql`json_build_object('type', 'refresh')`);
+  return notifyUser(ownerId, sql`'type', 'refresh'`);
 }
 
 /** Makes each of the user's WebSockets authenticate again, which closes the revoked ones. */
 export async function publishSessionRevocation(database: Queryable, userId: string): Promise<void> {
-  const notification = sql`json_build_object('type', 'sessions_revoked')`;
-  await database.execute(sql`select ${notifyUser(sql`${userId}::text`, notification)}`);
+  const notification = notifyUser(sql`${userId}::text`, sql`'type', 'sessions_revoked'`);
+  await database.execute(sql`select ${notification}`);
 }
 
-function notifyUser(userId: SQLWrapper, notification: SQL): SQL {
-  const message = sql`json_build_object('userId', ${userId}, 'notification', ${notification})`;
+/** `fields` lists the other keys and values of a {@link ChannelMessage}. */
+function notifyUser(userId: SQLWrapper, fields: SQL): SQL {
+  const message = sql`json_build_object('userId', ${userId}, ${fields})`;
   return sql`pg_notify(${NOTIFICATION_CHANNEL}, ${message}::text)`;
 }

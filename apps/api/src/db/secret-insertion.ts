@@ -1,9 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { generateId } from '../tokens';
 import type { ReceivedBody } from './ciphertexts';
 import { definePreparedQuery, runTransaction, type Database } from './database';
 import { attachFile } from './files';
-import { notifyChange } from './notifications';
+import { notifySecretChange } from './notifications';
 import { secrets } from './schema/secrets';
 import type { SecretRow } from './secrets';
 
@@ -12,7 +12,6 @@ const { placeholder } = sql;
 const secretValues = {
   id: placeholder('id'),
   ownerId: placeholder('ownerId'),
-  orgId: placeholder('orgId'),
   type: placeholder('type'),
   title: placeholder('title'),
   sizeBytes: placeholder('sizeBytes'),
@@ -30,15 +29,27 @@ const secretValues = {
 export type NewSecret = Pick<SecretRow, keyof typeof secretValues> &
   ReceivedBody & { header: string; pinSalt: Buffer | null; pinHash: Buffer | null };
 
+/**
+ * The owner's organisation at the moment of insertion, which after an upload may differ from the
+ * session's. The row lock orders the insertion before or after a simultaneous removal.
+ */
+export function selectOwnerOrgId(ownerId: string | Placeholder): SQL {
+  return sql`(select org_id from users where id = ${ownerId} for share)`;
+}
+
 const getInsertStatement = definePreparedQuery((database) => {
-  const secret = database
-    .$with('secret')
-    .as(database.insert(secrets).values(secretValues).onConflictDoNothing().returning());
+  const secret = database.$with('secret').as(
+    database
+      .insert(secrets)
+      .values({ ...secretValues, orgId: selectOwnerOrgId(secretValues.ownerId) })
+      .onConflictDoNothing()
+      .returning(),
+  );
   const ciphertext = database.$with('ciphertext', {}).as(sql`
     insert into ciphertexts (id, secret_id, header, body, size_bytes, pin_salt, pin_hash)
     select ${placeholder('ciphertextId')}, id, ${placeholder('header')}, ${placeholder('body')},
       size_bytes, ${placeholder('pinSalt')}, ${placeholder('pinHash')}
-    from secret, ${notifyChange('secret', secret)}`);
+    from secret, ${notifySecretChange(secret)}`);
   return database.with(secret, ciphertext).select().from(secret).prepare('insert_secret');
 });
 

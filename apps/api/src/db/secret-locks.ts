@@ -1,6 +1,6 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { Queryable } from './database';
-import { notifyChange, notifyRefresh } from './notifications';
+import { notifySecretChange, notifyRefresh } from './notifications';
 import { secrets } from './schema/secrets';
 import { isOwnedSecret, type OwnedId } from './secrets';
 import { hasCurrentState } from './states';
@@ -14,7 +14,7 @@ export async function lockSecret(database: Queryable, ownedId: OwnedId, now: Dat
     .update(secrets)
     .set({ state: 'locked', lockReason: 'owner', version: nextVersion })
     .where(and(isOwnedSecret(ownedId), hasCurrentState(secrets, ['active'], now)))
-    .returning({ notification: notifyChange('secret', secrets) });
+    .returning({ notification: notifySecretChange(secrets) });
 }
 
 /** Does nothing unless the secret is locked for a reason that its owner may overrule. */
@@ -39,7 +39,7 @@ export async function unlockSecret(
         ne(secrets.lockReason, 'member_removed'),
       ),
     )
-    .returning({ notification: notifyChange('secret', secrets) });
+    .returning({ notification: notifySecretChange(secrets) });
 }
 
 /** Returns the number of secrets that were active and are now locked. */

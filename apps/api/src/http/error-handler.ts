@@ -1,6 +1,6 @@
 import type { ErrorBody } from '@ebbkey/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isDatabaseUnavailable } from '../db/database-errors';
+import { isDatabaseUnavailable, isReferencedRowMissing } from '../db/database-errors';
 import { createMalformedRequestError, createUnavailableError, HttpError } from './http-error';
 
 /** Answers every failure as `{ code, message }`, without echoing the URL or the body. */
@@ -8,12 +8,19 @@ export function handleError(error: Error, request: FastifyRequest, reply: Fastif
   const { statusCode, code, message } = toHttpError(error);
   if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
   reply.errorCode = code;
-  void reply.code(statusCode).send({ code, message } satisfies ErrorBody);
+  // The route may have set another content type before it failed.
+  void reply
+    .code(statusCode)
+    .type('application/json')
+    .send({ code, message } satisfies ErrorBody);
 }
 
 function toHttpError(error: Error): HttpError {
   if (error instanceof HttpError) return error;
   if (isDatabaseUnavailable(error)) return createUnavailableError();
+  if (isReferencedRowMissing(error)) {
+    return new HttpError(409, 'deleted', 'Something that this request needs has just been deleted');
+  }
 
   // Fastify and its plugins mark the client's mistakes with a 4xx `statusCode`.
   const { statusCode = 500, code = 'unreadable body' } = error as Partial<FastifyError>;

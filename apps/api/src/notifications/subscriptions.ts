@@ -54,10 +54,25 @@ export function createSubscriptions({ database, clock }: ApiDependencies): Subsc
     await refreshSubscriber(subscriber);
   }
 
-  function deliverMessage({ userId, notification }: ChannelMessage): void {
-    for (const subscriber of subscribersByUserId.get(userId) ?? []) {
-      if (notification.type === 'sessions_revoked') void authenticateOrClose(subscriber);
-      else sendNotification(subscriber, notification);
+  function deliverMessage(message: ChannelMessage): void {
+    for (const subscriber of subscribersByUserId.get(message.userId) ?? []) {
+      switch (message.type) {
+        case 'secret':
+          sendNotification(subscriber, { type: 'secret', id: message.id });
+          // An approved envelope shows the state of its secret.
+          if (message.envelopeId !== null) {
+            sendNotification(subscriber, { type: 'envelope', id: message.envelopeId });
+          }
+          break;
+        case 'envelope':
+          sendNotification(subscriber, { type: 'envelope', id: message.id });
+          break;
+        case 'refresh':
+          sendNotification(subscriber, { type: 'refresh' });
+          break;
+        case 'sessions_revoked':
+          void authenticateOrClose(subscriber);
+      }
     }
   }
 

@@ -103,7 +103,7 @@ export const envelopeRoutes: RoutePlugin = (server, dependencies, done) => {
     },
     async (request) => {
       const ownedId = getOwnedId(request);
-      await approveResponse(database, ownedId, getSession(request).orgId, clock.now());
+      await approveResponse(database, ownedId, clock.now());
       const approval = await findApproval(database, ownedId, clock.now());
       if (approval !== null) return approval;
 

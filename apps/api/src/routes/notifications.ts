@@ -16,13 +16,7 @@ export const notificationRoutes: FastifyPluginAsync<ApiDependencies> = async (
   });
   server.addHook('onClose', stopListener);
 
-  server.get(
-    '/notifications',
-    {
-      websocket: true,
-      config: { isPublic: true },
-      schema: { summary: 'Open a WebSocket that reports changed secrets and envelopes by id' },
-    },
-    (socket) => acceptSocket(socket, subscriptions),
+  server.get('/notifications', { websocket: true, config: { isPublic: true } }, (socket) =>
+    acceptSocket(socket, subscriptions),
   );
 };

@@ -76,7 +76,7 @@ async function createSecret(
     async (body) => {
       // A preset lifetime starts when the upload ends, so a slow upload does not shorten it.
       const now = clock.now();
-      const row = await insertSecret(database, toNewSecret(session, settings, body, now));
+      const row = await insertSecret(database, toNewSecret(session.userId, settings, body, now));
       return row && toSecret(row, now);
     },
   );
@@ -95,7 +95,7 @@ function toPolicySubject(settings: SecretSettings, now: Date): PolicySubject {
 }
 
 function toNewSecret(
-  session: Session,
+  ownerId: string,
   settings: SecretSettings,
   body: ReceivedBody,
   now: Date,
@@ -103,8 +103,7 @@ function toNewSecret(
   const pin = settings.pinProof ? hashPinProof(settings.pinProof) : null;
   return {
     id: generateId(),
-    ownerId: session.userId,
-    orgId: session.orgId,
+    ownerId,
     type: settings.type,
     title: settings.title === '' ? null : (settings.title ?? null),
     accessTokenHash: hashToken(settings.accessToken),

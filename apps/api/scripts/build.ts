@@ -1,6 +1,5 @@
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
-import packageJson from '../package.json';
 
 await rm('dist', { recursive: true, force: true });
 
@@ -11,19 +10,19 @@ const { metafile } = await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // Workspace packages are TypeScript source, so they are bundled. Node loads the others.
-  external: Object.keys(packageJson.dependencies).filter((name) => !name.startsWith('@ebbkey/')),
+  // Dependencies are bundled too, which saves about 20 MiB of memory. The CommonJS ones need
+  // `require` to load Node's own modules.
+  banner: {
+    js: `const require = (await import('node:module')).createRequire(import.meta.url);`,
+  },
   metafile: true,
 });
 
-// Anything else is a stand-in, a test, or a package that is missing from `dependencies`.
-const PRODUCTION_SOURCE_PATTERN = /^(\.\.\/\.\.\/packages\/shared\/)?src\/(?!.*\.test\.)/;
-const unexpectedPaths = Object.keys(metafile.inputs).filter(
-  (path) => !PRODUCTION_SOURCE_PATTERN.test(path),
+const STAND_IN_PATH_PATTERN = /(^|\/)(dev|test)\/|\.test\./;
+const standInPaths = Object.keys(metafile.inputs).filter((path) =>
+  STAND_IN_PATH_PATTERN.test(path),
 );
-if (unexpectedPaths.length > 0) {
+if (standInPaths.length > 0) {
   await rm('dist', { recursive: true });
-  throw new Error(
-    `the build must contain production source only, got ${unexpectedPaths.join(', ')}`,
-  );
+  throw new Error(`the build must not include dev/ or test/, got ${standInPaths.join(', ')}`);
 }

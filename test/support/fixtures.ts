@@ -27,9 +27,10 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
   baseURL: ({ api }, use) => use(api.origin),
   owner: async ({ api }, use) => use(await signInTestUser(api)),
-  page: async ({ page }, use) => {
-    const pageErrors = recordPageErrors(page);
-    await use(page);
-    expect(pageErrors, 'uncaught exceptions and CSP violations').toEqual([]);
+  context: async ({ context }, use) => {
+    const errorsByPage: string[][] = [];
+    context.on('page', (page) => errorsByPage.push(recordPageErrors(page)));
+    await use(context);
+    expect(errorsByPage.flat(), 'uncaught exceptions and CSP violations').toEqual([]);
   },
 });

@@ -1,18 +1,13 @@
 import {
   COLORS,
-  CONTROL_HEIGHT,
-  CORNER_RADIUS,
-  FONT_SIZES,
+  formatCssSizeVariables,
   formatCssVariables,
-  LOGO_PATH,
-  MIN_TOUCH_TARGET,
-  TRANSITION_MS,
+  formatFaviconSvg,
 } from '@ebbkey/shared/core';
 import type { HtmlTagDescriptor, Plugin } from 'vite';
 
 const MODULE_ID = 'virtual:design-tokens.css';
 const RESOLVED_MODULE_ID = `\0${MODULE_ID}`;
-const PIXELS_PER_REM = 16;
 
 /** Provides the design tokens as CSS variables, and adds the favicon and the toolbar colours. */
 export function injectDesignTokens(): Plugin {
@@ -26,35 +21,14 @@ export function injectDesignTokens(): Plugin {
 
 function formatStylesheet(): string {
   return `
-    :root {
-      ${formatCssVariables('light')}
-      --font-size-section-label: ${formatRem(FONT_SIZES.sectionLabel)};
-      --font-size-caption: ${formatRem(FONT_SIZES.caption)};
-      --font-size-body: ${formatRem(FONT_SIZES.body)};
-      --font-size-heading: ${formatRem(FONT_SIZES.heading)};
-      --font-size-title: ${formatRem(FONT_SIZES.title)};
-      --control-height: ${CONTROL_HEIGHT}px;
-      --touch-target: ${MIN_TOUCH_TARGET}px;
-      --radius: ${CORNER_RADIUS}px;
-      --transition-duration: ${TRANSITION_MS}ms;
-    }
+    :root { ${formatCssVariables('light')} ${formatCssSizeVariables()} }
     @media screen and (prefers-color-scheme: dark) {
       :root { ${formatCssVariables('dark')} }
     }`;
 }
 
-/** Font sizes are in rem so that they follow the browser's text size setting. */
-function formatRem(pixels: number): string {
-  return `${pixels / PIXELS_PER_REM}rem`;
-}
-
 function createFaviconTag(): HtmlTagDescriptor {
-  const { brandBackground, accent } = COLORS.dark;
-  const svg =
-    '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64">' +
-    `<rect width="64" height="64" rx="12" fill="${brandBackground}"/>` +
-    `<path fill="${accent}" d="${LOGO_PATH}"/></svg>`;
-  const href = `data:image/svg+xml,${svg.replace(/["#<>]/g, encodeURIComponent)}`;
+  const href = `data:image/svg+xml,${formatFaviconSvg().replace(/["#<>]/g, encodeURIComponent)}`;
   return { tag: 'link', attrs: { rel: 'icon', href }, injectTo: 'head' };
 }
 

@@ -10,6 +10,7 @@
 
 fieldset {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 16px;
   min-width: 0;
   border: 0;

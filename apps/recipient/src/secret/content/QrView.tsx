@@ -1,9 +1,9 @@
+import { createQrImage } from '@ebbkey/client/browser';
 import { decodeUtf8 } from '@ebbkey/crypto';
 import { isHttpUrl } from '@ebbkey/shared/core';
 import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { FieldList } from './FieldList';
-import { createQrImage } from './qr-image';
 
 export function QrView({ bytes, onCopied }: { bytes: Uint8Array; onCopied: () => void }): VNode {
   const { moduleCount, pathData } = useMemo(() => createQrImage(bytes), [bytes]);

@@ -1,25 +1,29 @@
+import { createQrImage, downloadFile, startDownload, type QrImage } from '@ebbkey/client/browser';
 import { toContentFile } from '@ebbkey/client/open';
 import type { SecretContent } from '@ebbkey/crypto';
-import { createQrImage, renderQrPng } from './qr-image';
 
-/** Safari reads an object URL only after the user has confirmed its download prompt. */
-const OBJECT_URL_LIFETIME_MS = 300_000;
+const MIN_PNG_WIDTH_PIXELS = 740;
 
 export function saveContent(content: SecretContent): void {
   if (content.type === 'qr') {
     startDownload('qr-code.png', renderQrPng(createQrImage(content.bytes)));
-    return;
+  } else {
+    downloadFile(toContentFile(content));
   }
-  const { fileName, bytes } = toContentFile(content);
-  // Never the sender's mimeType: an HTML or SVG blob would render with this page's origin.
-  const objectUrl = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));
-  startDownload(fileName, objectUrl);
-  setTimeout(() => URL.revokeObjectURL(objectUrl), OBJECT_URL_LIFETIME_MS);
 }
 
-function startDownload(fileName: string, url: string): void {
-  const link = document.createElement('a');
-  link.download = fileName;
-  link.href = url;
-  link.click();
+/** Returns a `data:` URL. PNG, because phones cannot add an SVG to their photo library. */
+function renderQrPng({ moduleCount, pathData }: QrImage): string {
+  const pixelsPerModule = Math.ceil(MIN_PNG_WIDTH_PIXELS / moduleCount);
+  const canvas = document.createElement('canvas');
+  canvas.width = canvas.height = moduleCount * pixelsPerModule;
+  const context = canvas.getContext('2d');
+  if (context === null) throw new Error('canvas.getContext("2d") returned null');
+
+  context.scale(pixelsPerModule, pixelsPerModule);
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, moduleCount, moduleCount);
+  context.fillStyle = 'black';
+  context.fill(new Path2D(pathData));
+  return canvas.toDataURL('image/png');
 }

@@ -1,0 +1,132 @@
+import {
+  createSecret,
+  DEFAULT_CONTENT,
+  getSecret,
+  listEvents,
+  openSecret,
+} from '../../support/secrets';
+import { expect, test } from './fixtures';
+import {
+  corruptCiphertext,
+  createFileContent,
+  expectHeading,
+  getButton,
+  getValues,
+  revealLink,
+  revealNewSecret,
+} from './secret-page';
+
+test('the first step summarises the secret', async ({ page, owner }) => {
+  const { link, secret } = await createSecret(owner, {
+    content: createFileContent(14_400),
+    maxOpens: 3,
+    expiresInSeconds: 5 * 3_600,
+  });
+  await page.clock.setFixedTime(secret.createdAt);
+
+  await page.goto(link);
+
+  await expect(page.getByRole('definition')).toHaveText(['File · 14 KB', '3 times', 'In 5 hours']);
+});
+
+test('Reveal works while check is unanswered', async ({ page, owner }) => {
+  await page.route('**/check', () => undefined);
+
+  await revealNewSecret(page, owner);
+
+  await expect(getValues(page)).toHaveText(DEFAULT_CONTENT.text);
+});
+
+test('a double click on Reveal uses one open', async ({ page, owner }) => {
+  const secret = await createSecret(owner, { maxOpens: 3 });
+  await page.goto(secret.link);
+
+  await getButton(page, 'Reveal secret').dblclick();
+
+  await expectHeading(page, '2 opens left');
+  expect(await getSecret(secret)).toMatchObject({ openCount: 1 });
+});
+
+test('the second click of a slow double click does not press Done', async ({ page, owner }) => {
+  await revealNewSecret(page, owner, { maxOpens: 2 });
+
+  await getButton(page, 'Done').hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await expect(getValues(page)).toHaveText(DEFAULT_CONTENT.text);
+});
+
+test('a secret that someone else opened after the page loaded is gone', async ({ page, owner }) => {
+  const secret = await createSecret(owner);
+  await page.goto(secret.link);
+  await expect(page.getByText('Once', { exact: true })).toBeVisible();
+
+  await openSecret(secret);
+  await getButton(page, 'Reveal secret').click();
+
+  await expectHeading(page, 'Expired or already opened');
+});
+
+test('X-Forwarded-For from an untrusted peer does not pass an allow list', async ({
+  page,
+  owner,
+}) => {
+  const secret = await createSecret(owner, { ipAllow: ['10.0.0.0/8'] });
+  await page.setExtraHTTPHeaders({ 'X-Forwarded-For': '10.0.0.1' });
+
+  await page.goto(secret.link);
+
+  await expectHeading(page, 'Access denied');
+  expect(await listEvents(secret)).toMatchObject([
+    { result: 'denied_ip', ip: expect.stringMatching(/^(127\.0\.0\.1|::1)$/) },
+  ]);
+});
+
+for (const status of [429, 503]) {
+  test(`status ${status} shows the server's message and offers Retry`, async ({ page, owner }) => {
+    const json = { code: 'temporary', message: 'Wait a moment.' };
+    await page.route('**/open', (route) => route.fulfill({ status, json }), { times: 1 });
+    await revealNewSecret(page, owner);
+    await expect(page.getByText(json.message)).toBeVisible();
+
+    await getButton(page, 'Retry').click();
+
+    await expect(getValues(page)).toHaveText(DEFAULT_CONTENT.text);
+  });
+}
+
+test('Retry after a failed check returns to Reveal without using an open', async ({
+  page,
+  owner,
+}) => {
+  const secret = await createSecret(owner);
+  await page.route('**/check', (route) => route.abort(), { times: 1 });
+  await page.goto(secret.link);
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getButton(page, 'Reveal secret')).toBeVisible();
+  expect(await getSecret(secret)).toMatchObject({ openCount: 0 });
+});
+
+test('a stalled request times out into Retry', async ({ page, owner }) => {
+  const { link } = await createSecret(owner);
+  await page.clock.install();
+  await page.route('**/open', () => undefined);
+  await Promise.all([page.waitForRequest('**/open'), revealLink(page, link)]);
+
+  await page.clock.fastForward(30_000);
+
+  await expect(page.getByText('Can’t reach the server')).toBeVisible();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+});
+
+test('ciphertext that was changed in transit shows no content', async ({ page, owner }) => {
+  await corruptCiphertext(page);
+
+  await revealNewSecret(page, owner);
+
+  await expectHeading(page, 'This secret can’t be decrypted');
+  await expect(getValues(page)).toHaveCount(0);
+});

@@ -7,19 +7,11 @@ COPY . .
 RUN npm ci --ignore-scripts --include-workspace-root -w apps/api -w apps/recipient -w apps/web
 RUN npm run build -w apps/api -w apps/recipient -w apps/web
 
-FROM node:22-slim AS dependencies
-WORKDIR /app
-COPY . .
-RUN npm ci --ignore-scripts --omit=dev -w apps/api
-# Holds any version that npm did not hoist; COPY needs it to exist.
-RUN mkdir -p apps/api/node_modules
-
+# The server's bundles include their dependencies, so this stage needs no node_modules.
 FROM node:22-slim
 WORKDIR /app
 ENV NODE_ENV=production
-COPY --from=dependencies /app/package.json package.json
-COPY --from=dependencies /app/node_modules node_modules
-COPY --from=dependencies /app/apps/api/node_modules apps/api/node_modules
+COPY --from=build /app/package.json package.json
 COPY --from=build /app/apps/api/dist apps/api/dist
 COPY --from=build /app/apps/recipient/dist apps/recipient/dist
 COPY --from=build /app/apps/web/dist apps/web/dist

@@ -13,10 +13,12 @@ export const buildSettings: BuildSettings = buildSettingsJson;
 
 /** @throws UserFacingError if the setting is empty. */
 export function requireBuildSetting(name: keyof BuildSettings, settings = buildSettings): string {
-  if (settings[name] === '') {
-    throw new UserFacingError(
-      `This sign-in isn’t set up in this build (${name} is missing). Use Company instance.`,
-    );
-  }
+  if (settings[name] === '') throw createMissingSettingError(name);
   return settings[name];
+}
+
+export function createMissingSettingError(name: keyof BuildSettings): UserFacingError {
+  return new UserFacingError(
+    `This sign-in isn’t set up in this build (${name} is missing). Use Company instance.`,
+  );
 }

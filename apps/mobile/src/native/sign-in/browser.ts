@@ -1,6 +1,7 @@
 import { UserFacingError, type AuthorizationResult } from '@ebbkey/client';
 import { MOBILE_REDIRECT_URI } from '@ebbkey/shared';
 import { authorize, type AppAuthError } from 'react-native-app-auth';
+import { createMissingSettingError } from '../../config';
 import type { BrowserSignInRequest } from '../../services';
 import { catchCancellation } from '../cancellation';
 
@@ -16,6 +17,9 @@ export async function signInWithBrowser({
   instanceUrl,
   provider,
 }: BrowserSignInRequest): Promise<AuthorizationResult | null> {
+  // Apple sign-in on Android passes the default instance, which a build may lack.
+  if (instanceUrl === '') throw createMissingSettingError('defaultInstanceUrl');
+
   const authorization = authorize({
     serviceConfiguration: {
       authorizationEndpoint: `${instanceUrl}/auth/start`,

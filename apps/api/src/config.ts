@@ -61,6 +61,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   // No default: behind an undeclared proxy, every client would have the proxy's address.
   TRUSTED_PROXIES: z
     .string(TRUSTED_PROXIES_MESSAGE)
+    .regex(/\w/)
     .transform((text) => (text === 'none' ? [] : splitIpList(text).map(parseCidr)))
     .pipe(z.array(z.string(TRUSTED_PROXIES_MESSAGE).regex(/\/[1-9]/))),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(600),

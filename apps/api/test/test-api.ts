@@ -1,4 +1,4 @@
-import { afterAll, beforeAll } from 'vitest';
+import { beforeAll } from 'vitest';
 import { createDevDependencies } from '../dev/dev-dependencies';
 import { startSmtpSink, type SmtpSink } from '../dev/smtp-sink';
 import type { Clock } from '../src/clock';
@@ -51,8 +51,8 @@ export function useTestApi(options: TestApiOptions = {}): TestApi {
   const api = {} as TestApi;
   beforeAll(async () => {
     Object.assign(api, await startTestApi(options));
+    return api.stop;
   });
-  afterAll(() => api.stop());
   return api;
 }
 

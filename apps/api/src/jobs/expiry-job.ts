@@ -15,7 +15,7 @@ import type { ApiDependencies } from '../dependencies';
 
 const JOB_INTERVAL_MS = 30_000;
 /** Small enough that a batch of 21 MB files is deleted within the statement timeout. */
-const BATCH_SIZE = 200;
+export const BATCH_SIZE = 200;
 /** Twice the server's request timeout, so that no upload in progress is this old. */
 const ABANDONED_UPLOAD_SECONDS = 30 * SECONDS_PER_MINUTE;
 

@@ -46,6 +46,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, expo-checkbox is transparent while unticked. */
+      input[type='checkbox']:not(:checked) + div {
+        background: none;
+      }
     </style>
   </head>
   <body>

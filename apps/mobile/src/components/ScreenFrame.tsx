@@ -76,7 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SCREEN_PADDING,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    paddingVertical: SPACING.md,
   },
 }));

@@ -30,3 +30,9 @@ export function setUpInMemoryContext() {
 
   return context;
 }
+
+/** Connects or disconnects the network, and has the device report the change. */
+export function setConnected({ server, device }: InMemoryContext, isConnected: boolean) {
+  server.network.setOffline(!isConnected);
+  device.platform.emitConnectivity(isConnected);
+}

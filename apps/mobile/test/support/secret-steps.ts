@@ -55,3 +55,7 @@ export async function createLink(device: TestDevice) {
   await findHeading('Secrets');
   return getCopiedText(device);
 }
+
+export function findSecretRow(title: string | RegExp) {
+  return screen.findByRole('button', { name: title });
+}

@@ -36,6 +36,7 @@ CREATE TABLE "ciphertexts" (
 	"pin_salt" "bytea",
 	"pin_hash" "bytea",
 	"sealed_link_key" text,
+	"submitter_ip" text,
 	CONSTRAINT "ciphertexts_parent_check" CHECK (num_nonnulls("ciphertexts"."secret_id", "ciphertexts"."envelope_id") = 1)
 );
 --> statement-breakpoint

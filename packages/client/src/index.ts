@@ -5,6 +5,8 @@ export * from './auth/authorization';
 export * from './auth/instance-url';
 export * from './client';
 export { canViewResponseAgain, getEnvelopeState } from './envelope-state';
+export * from './format/account';
+export * from './format/confirmations';
 export * from './format/envelopes';
 export * from './format/secrets';
 export * from './format/settings';

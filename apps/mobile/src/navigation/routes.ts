@@ -1,4 +1,4 @@
-import type { SecretType } from '@ebbkey/shared';
+import type { Policy, SecretType } from '@ebbkey/shared';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -15,6 +15,8 @@ export type SignedOutParams = ParamList<{
 
 export type TabParams = ParamList<{
   Secrets: undefined;
+  Envelopes: undefined;
+  Settings: undefined;
 }>;
 
 /** Parameters hold ids, never a link, a PIN or content. */
@@ -25,6 +27,23 @@ export type SignedInParams = ParamList<{
   SecretDetail: { secretId: string };
   DeletedSecrets: undefined;
   DeletedSecretLog: { secretId: string };
+  CreateEnvelope: undefined;
+  EnvelopeDetail: { envelopeId: string };
+  Account: undefined;
+  KeyboardSetup: undefined;
+  Templates: undefined;
+  TemplateEditor: { templateId: string | null };
+  Labels: undefined;
+  LabelEditor: { labelId: string | null };
+  SecurityKeys: undefined;
+  AddSecurityKey: undefined;
+  Organisation: undefined;
+  CreateOrganisation: undefined;
+  JoinOrganisation: undefined;
+  Members: undefined;
+  MemberDetail: { memberId: string };
+  InviteMember: undefined;
+  PolicyEditor: { policy: Policy };
 }>;
 
 export type ScreenProps<Name extends keyof SignedInParams> = NativeStackScreenProps<

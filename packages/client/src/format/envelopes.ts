@@ -1,6 +1,12 @@
-import type { Envelope, EnvelopeState, RequestKind } from '@ebbkey/shared';
+import {
+  formatCount,
+  formatTimeSpan,
+  type Envelope,
+  type EnvelopeState,
+  type RequestKind,
+} from '@ebbkey/shared';
 import { getEnvelopeState } from '../envelope-state';
-import type { StatusText } from './secrets';
+import { SECRET_STATE_TEXTS, type StatusText } from './secrets';
 import { formatCountdown, formatTimeAgo } from './time';
 
 export const ENVELOPE_STATE_TEXTS: Record<EnvelopeState, StatusText> = {
@@ -16,6 +22,9 @@ export const REQUEST_KIND_NAMES: Record<RequestKind, string> = {
   credentials: 'Credentials',
   file: 'File',
 };
+
+export const ENVELOPE_NOTE_HINT =
+  'Say what you need. The note isn’t encrypted, so keep secrets out of it.';
 
 /** Returns the note or, without one, "Password request". */
 export function getEnvelopeTitle({ note, requestKind }: Envelope): string {
@@ -33,4 +42,17 @@ export function describeEnvelopeTiming(envelope: Envelope, nowMs: number): strin
 
 export function describeMissingKey({ deviceName }: Envelope): string {
   return `This device doesn’t have the key. Only the device that created the envelope (${deviceName}) can open its response.`;
+}
+
+/** For an approved envelope: "2 opens left", or why the response cannot be viewed. */
+export function describeApprovedResponse({ secret }: Envelope): string {
+  if (secret === null) return 'Deleted';
+  if (secret.state !== 'active') return SECRET_STATE_TEXTS[secret.state].name;
+  return `${formatCount(secret.remainingOpens, 'open')} left`;
+}
+
+/** Returns "Password · 7 days". */
+export function summarizeEnvelope({ requestKind, expiresAt, createdAt }: Envelope): string {
+  const lifetime = formatTimeSpan(Date.parse(expiresAt) - Date.parse(createdAt));
+  return `${REQUEST_KIND_NAMES[requestKind]} · ${lifetime}`;
 }

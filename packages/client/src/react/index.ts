@@ -5,6 +5,7 @@ export * from './store-hooks';
 export * from './use-action';
 export * from './use-clock-value';
 export * from './use-form';
+export * from './use-pending-envelope-ids';
 export * from './use-secret-form';
 export * from './secret-input-props';
 export * from './use-clipboard';

@@ -1,0 +1,17 @@
+import { formatCount, type Member } from '@ebbkey/shared';
+
+export const ORGANISATION_EXPLANATION =
+  'An organisation shares templates, labels and security keys, and sets limits for new secrets. Admins never see members’ secrets.';
+
+export const MEMBERSHIP_EXPLANATION =
+  'Its policy will apply to your new secrets. Its admins can’t see them, but leaving or being removed locks them.';
+
+export function getMemberName({ email }: Pick<Member, 'email'>): string {
+  return email ?? 'No email address';
+}
+
+export function describeRevokedSessions(revokedCount: number): string {
+  return revokedCount === 0
+    ? 'No other device was signed in'
+    : `Signed out ${formatCount(revokedCount, 'other device')}`;
+}

@@ -15,7 +15,10 @@ export interface SignInFailure extends SignInRequest {
   message: string;
 }
 
-/** What the context-menu action could not finish without the user. */
+/**
+ * What the context-menu action could not finish without the user. `replacementResult` is `null`
+ * until the page has answered.
+ */
 export type SelectionTask =
   | { step: 'create'; selection: TabSelection; errorMessage: string | null }
   | { step: 'copy'; created: CreatedSecret; replacementResult: ReplacementResult | null };

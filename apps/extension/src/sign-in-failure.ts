@@ -1,5 +1,5 @@
 import { storage } from 'wxt/utils/storage';
 import type { SignInFailure } from './messages';
 
-/** The popup closes during sign-in, so the next popup reads the failure from here. */
+/** The popup closes during sign-in, so a failure stays here until the next attempt. */
 export const signInFailureItem = storage.defineItem<SignInFailure>('session:signInFailure');

@@ -62,7 +62,9 @@ export async function openPopup({ context }: ExtensionBrowser): Promise<Page> {
 
 /** Presses the toolbar button, which grants `activeTab` for `page` as the context menu does. */
 export async function grantActiveTab({ context }: ExtensionBrowser, page: Page): Promise<void> {
-  const session = await context.browser()!.newBrowserCDPSession();
+  const browser = context.browser();
+  if (browser === null) throw new Error('context must belong to a browser');
+  const session = await browser.newBrowserCDPSession();
   const { targetInfos } = await session.send('Target.getTargets', { filter: [{ type: 'tab' }] });
   const tab = targetInfos.find(({ url }) => url === page.url());
   if (tab === undefined) throw new Error(`no tab target has the URL ${page.url()}`);

@@ -74,6 +74,14 @@ for (const [description, html] of Object.entries(EDITORS)) {
   });
 }
 
+test('keeps the next line separate after a triple click', async ({ extension }) => {
+  const page = await openWebPage(extension, '<div contenteditable><p>hunter2</p><p>Bye</p></div>');
+  await page.getByText('hunter2').click({ clickCount: 3 });
+  await chooseMenuItem(extension, page);
+
+  await expect(page.locator('p')).toHaveText([new RegExp(`^${LINK_PATTERN.source}$`), 'Bye']);
+});
+
 test('offers Copy for text that is not editable, whatever its style', async ({
   extension,
   owner,

@@ -6,6 +6,8 @@ import {
   type SelectionSnapshot,
 } from './selection-snapshot';
 
+const TRAILING_WHITESPACE = /\s$/;
+
 /** Replaces the selection with `link`, unless it differs from `snapshot`. */
 export async function replaceSelection(
   snapshot: SelectionSnapshot,
@@ -15,6 +17,7 @@ export async function replaceSelection(
   if (editor === null) return 'not_editable';
   if (!isSameSelection(snapshot, takeSelectionSnapshot())) return 'changed';
   if (exceedsMaxLength(editor, link.length - text.length)) return 'rejected';
+  if (!isTextControl(editor) && !TRAILING_WHITESPACE.test(text)) deselectTrailingWhitespace();
 
   // eslint-disable-next-line @typescript-eslint/no-deprecated -- no other API joins the undo history and fires a trusted input event
   document.execCommand('insertText', false, link);
@@ -32,4 +35,14 @@ function exceedsMaxLength(editor: HTMLElement, addedLength: number): boolean {
     editor.maxLength >= 0 &&
     editor.value.length + addedLength > editor.maxLength
   );
+}
+
+/** A triple click also selects the paragraph break, whose removal would join the link to the next line. */
+function deselectTrailingWhitespace(): void {
+  const selection = getSelection();
+  // `modify` moves the focus, which in a backward selection is the start.
+  if (selection === null || selection.direction === 'backward') return;
+  if (TRAILING_WHITESPACE.test(selection.toString())) {
+    selection.modify('extend', 'backward', 'character');
+  }
 }

@@ -27,11 +27,13 @@ export function PopupScreen(): ReactNode {
     <div className="screen">
       <ScreenHeader title={currentTab.title} />
       <main className="panel">
-        {/* The form stays mounted, so that its text survives a visit to another tab. */}
+        {/* These stay mounted, so that typed text and a lock's result survive a change of tab. */}
         <div className="panel" hidden={currentTab !== TABS.create}>
           <CreatePanel submitLabel="Create link" onCreated={setCreated} />
         </div>
-        {currentTab === TABS.recent && <RecentPanel onCreate={() => setCurrentTab(TABS.create)} />}
+        <div className="panel" hidden={currentTab !== TABS.recent}>
+          <RecentPanel onCreate={() => setCurrentTab(TABS.create)} />
+        </div>
         {currentTab === TABS.settings && <SettingsPanel />}
       </main>
       <nav className="tab-bar">

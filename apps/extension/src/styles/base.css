@@ -9,11 +9,11 @@
 }
 
 html {
+  overflow: hidden;
   background: var(--color-background);
 }
 
 body {
-  height: 100vh;
   font:
     var(--font-size-body) / 1.4 'Schibsted Grotesk',
     system-ui,
@@ -27,8 +27,10 @@ body {
   height: 600px;
 }
 
+/* A short display gives the popup less than that, and the tab bar must stay visible. */
 body > div {
-  height: 100%;
+  position: fixed;
+  inset: 0;
 }
 
 [hidden] {

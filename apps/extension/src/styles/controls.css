@@ -66,6 +66,11 @@
   legend {
     margin-bottom: 8px;
   }
+
+  &:has(textarea) {
+    flex: 1 0 auto;
+    grid-template-rows: auto 1fr auto;
+  }
 }
 
 .field-footer {
@@ -155,10 +160,6 @@
 
   .lucide {
     height: 1lh;
-  }
-
-  .brand & {
-    background: var(--color-brand-surface);
   }
 }
 

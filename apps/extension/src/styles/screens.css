@@ -5,6 +5,7 @@
   color: var(--color-text);
 
   &.brand {
+    --color-surface: var(--color-brand-surface);
     gap: 16px;
     padding: 16px;
     overflow-y: auto;
@@ -46,12 +47,19 @@
   gap: 16px;
   padding: 8px 16px;
   overflow-y: auto;
+
+  /* Draws a bottom divider while more content follows; the first layer covers it at the end. */
+  &:has(+ .panel-footer) {
+    background:
+      linear-gradient(var(--color-background) 0 0) bottom / 100% 2px no-repeat local,
+      linear-gradient(var(--color-divider) 0 0) bottom / 100% 1px no-repeat;
+  }
 }
 
 .panel-footer {
   display: grid;
   gap: 8px;
-  padding: 8px 16px 16px;
+  padding: 12px 16px;
 }
 
 .tab-bar {
@@ -141,8 +149,14 @@
   margin: -8px -8px -16px;
 }
 
-.link-summary .logo {
-  margin-bottom: 8px;
+.link-summary {
+  .logo {
+    margin-bottom: 8px;
+  }
+
+  p {
+    text-wrap: balance;
+  }
 }
 
 .link-text {

@@ -8,6 +8,7 @@ export { canViewResponseAgain, getEnvelopeState } from './envelope-state';
 export * from './format/account';
 export * from './format/confirmations';
 export * from './format/envelopes';
+export * from './format/results';
 export * from './format/secrets';
 export * from './format/settings';
 export * from './format/time';
@@ -42,3 +43,4 @@ export { listPendingEnvelopeIds, SESSION_STORAGE_KEY } from './session/stored-se
 export { THEME_NAMES, THEME_PREFERENCES, type ThemePreference } from './stores/theme';
 export * from './auth/provider-marks';
 export * from './format/template-values';
+export * from './forms/password-insertion';

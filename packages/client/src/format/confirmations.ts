@@ -9,6 +9,31 @@ export interface ConfirmationTexts {
 }
 
 export const CONFIRMATIONS = {
+  discardChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  leaveLink: {
+    title: 'Leave without the link?',
+    message: 'It can’t be shown again, and nobody can open the secret without it.',
+    confirmLabel: 'Leave anyway',
+    cancelLabel: 'Stay',
+  },
+  lockAllSecrets: {
+    title: 'Lock all secrets?',
+    message:
+      'Every active link stops working at once, including any that the filter hides. You can unlock them one by one.',
+    confirmLabel: 'Lock all',
+    failureTitle: 'Not locked: your links may still be opened',
+  },
+  deleteSecret: {
+    title: 'Delete this secret?',
+    message: 'Its link stops working for good. The access log is kept for 30 days.',
+    confirmLabel: 'Delete secret',
+    failureTitle: 'Not deleted',
+  },
   leaveResponse: {
     title: 'Leave without the response?',
     message: 'Each view uses one of its opens. After the last one it can’t be shown again.',

@@ -8,6 +8,7 @@ import { deletedSecrets, secrets } from './schema/secrets';
 import { isOwnedSecret, type OwnedId } from './secrets';
 
 const LOG_RETENTION_SECONDS = 30 * SECONDS_PER_DAY;
+const PURGE_BATCH_ROWS = 200;
 
 /** Deletes the secret and its ciphertext, and keeps its access log. Returns whether it existed. */
 export async function deleteSecret(
@@ -53,17 +54,13 @@ export async function listDeletedSecrets(
   };
 }
 
-/** Removes up to `batchSize` deleted secrets with their access logs, and returns their number. */
-export async function purgeDeletedSecrets(
-  database: Queryable,
-  now: Date,
-  batchSize: number,
-): Promise<number> {
+/** Removes one batch of deleted secrets with their access logs, and returns their number. */
+export async function purgeDeletedSecrets(database: Queryable, now: Date): Promise<number> {
   const { rows } = await database.execute(sql`
     with purged as (
       delete from deleted_secrets where id = any(array(
         select id from deleted_secrets where deleted_at <= ${getRetentionStart(now)}
-        order by deleted_at limit ${batchSize} for update skip locked
+        order by deleted_at limit ${PURGE_BATCH_ROWS} for update skip locked
       ))
       returning id, owner_id
     ), purged_events as (

@@ -1,3 +1,4 @@
+import { MAX_CONTENT_BYTES } from '@ebbkey/shared';
 import Fastify from 'fastify';
 import { expect, it, onTestFinished } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../test/durations';
@@ -7,9 +8,11 @@ import { createSecret, openSecret } from '../../test/secrets';
 import { countContentRows, NO_CONTENT_ROWS, useOnlyUser } from '../../test/stored-data';
 import { useTestApi } from '../../test/test-api';
 import { runTransaction } from '../db/database';
+import { expireSecrets, MAX_BATCH_ROWS } from '../db/expiry';
 import { insertFile } from '../db/files';
+import { secrets } from '../db/schema/secrets';
 import { lockSecret } from '../db/secret-locks';
-import { BATCH_SIZE, expiryJobPlugin } from './expiry-job';
+import { expiryJobPlugin } from './expiry-job';
 
 const api = useTestApi();
 const owner = useOnlyUser(api);
@@ -27,12 +30,20 @@ it.each([
 });
 
 it('continues past a full batch', async () => {
-  await runConcurrently(BATCH_SIZE + 1, () => createSecret(owner));
+  await runConcurrently(MAX_BATCH_ROWS + 1, () => createSecret(owner));
   api.clock.advance(DAY_MS);
 
   await api.runExpiryJob();
 
   expect(await countContentRows(api)).toEqual(NO_CONTENT_ROWS);
+});
+
+it('destroys at most 10 of the largest files in one statement', async () => {
+  await runConcurrently(11, () => createSecret(owner));
+  await api.database.update(secrets).set({ sizeBytes: MAX_CONTENT_BYTES.file });
+  api.clock.advance(DAY_MS);
+
+  expect(await expireSecrets(api.database, api.clock.now())).toBe(10);
 });
 
 it('does not wait for a row that another transaction holds', async () => {

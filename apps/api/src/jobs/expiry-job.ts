@@ -14,8 +14,6 @@ import {
 import type { ApiDependencies } from '../dependencies';
 
 const JOB_INTERVAL_MS = 30_000;
-/** Small enough that a batch of 21 MB files is deleted within the statement timeout. */
-export const BATCH_SIZE = 200;
 /** Twice the server's request timeout, so that no upload in progress is this old. */
 const ABANDONED_UPLOAD_SECONDS = 30 * SECONDS_PER_MINUTE;
 
@@ -26,10 +24,8 @@ export async function runExpiryJob(
   signal?: AbortSignal,
 ): Promise<void> {
   for (const processBatch of [expireSecrets, expireEnvelopes, purgeDeletedSecrets]) {
-    let rowCount = BATCH_SIZE;
-    while (rowCount === BATCH_SIZE && !signal?.aborted) {
-      rowCount = await processBatch(database, now, BATCH_SIZE);
-    }
+    let isComplete = false;
+    while (!isComplete && !signal?.aborted) isComplete = (await processBatch(database, now)) === 0;
   }
   await deleteAbandonedFiles(database, addSeconds(now, -ABANDONED_UPLOAD_SECONDS));
   await deleteExpiredProofs(database, now);

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { BATCH_SIZE } from '../../src/jobs/expiry-job';
+import { MAX_BATCH_ROWS } from '../../src/db/expiry';
 import { signInTestUser, type TestUser } from '../api-client';
 import { startApiProcess, type ApiProcess } from '../api-process';
 import { MINUTE_MS } from '../durations';
@@ -149,7 +149,7 @@ it('notifies an owner of an open that the other process handled', async () => {
 
 it('expires every due secret when both jobs run at once', async () => {
   const user = await signInTestUser(firstApi);
-  const secretCount = BATCH_SIZE * 2 + 1;
+  const secretCount = MAX_BATCH_ROWS * 2 + 1;
   await runConcurrently(secretCount, () => createSecret(user, { expiresInSeconds: 300 }));
   await Promise.all([firstApi, secondApi].map((api) => api.advanceClock(5 * MINUTE_MS)));
 

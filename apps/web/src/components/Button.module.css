@@ -27,13 +27,13 @@
     box-shadow: inset 0 0 0 100px var(--color-pressed);
   }
 
-  &:disabled {
+  &[aria-disabled='true'][data-pending='false'] {
     box-shadow: none;
     opacity: 0.45;
     cursor: not-allowed;
   }
 
-  &[aria-disabled='true'] {
+  &[data-pending='true'] {
     cursor: progress;
   }
 
@@ -64,7 +64,7 @@
   &[data-variant='quiet'] {
     color: var(--color-text-muted);
 
-    &:hover:not(:disabled) {
+    &:hover:not([aria-disabled='true']) {
       color: var(--color-text);
     }
   }

@@ -13,7 +13,7 @@ interface Appearance {
 }
 
 export interface ButtonProps extends Appearance, ComponentProps<'button'> {
-  /** Shows progress and ignores clicks. Unlike `disabled`, it keeps the keyboard focus. */
+  /** Shows progress, and ignores clicks. */
   isPending?: boolean;
 }
 
@@ -23,10 +23,13 @@ export function Button({
   icon: Icon,
   isCompact = false,
   isPending = false,
+  disabled = false,
   onClick,
   children,
   ...buttonProps
 }: ButtonProps): ReactNode {
+  // The native `disabled` attribute would drop the keyboard focus whenever the connection does.
+  const isInactive = disabled || isPending;
   return (
     <button
       type="button"
@@ -34,8 +37,9 @@ export function Button({
       data-variant={variant}
       data-compact={isCompact}
       title={children === undefined ? buttonProps['aria-label'] : undefined}
-      aria-disabled={isPending || undefined}
-      onClick={isPending ? undefined : onClick}
+      aria-disabled={isInactive}
+      data-pending={isPending}
+      onClick={isInactive ? (event) => event.preventDefault() : onClick}
       {...buttonProps}
     >
       {isPending ? <Spinner /> : Icon && <Icon size={ICON_SIZE} />}

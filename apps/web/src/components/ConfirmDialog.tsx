@@ -1,17 +1,11 @@
+import type { ConfirmationTexts } from '@ebbkey/client';
 import { useEffect, useId, useRef, type ReactNode } from 'react';
 import { Button } from './Button';
 import styles from './ConfirmDialog.module.css';
 
-export interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
+interface ConfirmDialogProps extends ConfirmationTexts {
   /** A reversible action is confirmed with the primary button instead of the destructive one. */
   isReversible?: boolean;
-}
-
-interface ConfirmDialogProps extends Confirmation {
   /** While pending, the dialog stays open so that a failure is seen. */
   isPending?: boolean;
   onConfirm: () => void;

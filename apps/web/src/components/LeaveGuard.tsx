@@ -1,24 +1,18 @@
+import { CONFIRMATIONS, type ConfirmationTexts } from '@ebbkey/client';
 import type { ReactNode } from 'react';
 import { useBlocker } from 'react-router';
 import { useWindowEvent } from '../browser/use-window-event';
-import { ConfirmDialog, type Confirmation } from './ConfirmDialog';
-
-const DISCARD_CONFIRMATION: Confirmation = {
-  title: 'Discard what you entered?',
-  message: 'It hasn’t been saved anywhere.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-};
+import { ConfirmDialog } from './ConfirmDialog';
 
 interface LeaveGuardProps {
   isActive: boolean;
-  confirmation?: Confirmation;
+  confirmation?: ConfirmationTexts;
 }
 
 /** Asks before a navigation, a reload or closing the tab. The router allows one guard at a time. */
 export function LeaveGuard({
   isActive,
-  confirmation = DISCARD_CONFIRMATION,
+  confirmation = CONFIRMATIONS.discardChanges,
 }: LeaveGuardProps): ReactNode {
   const blocker = useBlocker(isActive);
   useWindowEvent('beforeunload', (event) => {

@@ -81,7 +81,7 @@
   pointer-events: none;
   translate: 0 -50%;
 
-  .row:has(:focus-visible, [aria-disabled='true']) & {
+  .row:has(:focus-visible, [data-pending='true']) & {
     opacity: 1;
   }
 

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { NavLink, useLocation } from 'react-router';
 import styles from './ListRow.module.css';
 
@@ -19,9 +19,15 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { id, icon: Icon, title, tabIndex, isMuted, counter, quickAction, children } = props;
   const { search } = useLocation();
+  const linkRef = useRef<HTMLAnchorElement>(null);
   return (
     <div className={styles.row} data-muted={isMuted}>
-      <NavLink className={styles.link} to={{ pathname: id, search }} tabIndex={tabIndex}>
+      <NavLink
+        ref={linkRef}
+        className={styles.link}
+        to={{ pathname: id, search }}
+        tabIndex={tabIndex}
+      >
         <span className={styles.icon}>
           <Icon size={20} />
         </span>
@@ -31,7 +37,12 @@ export function ListRow(props: ListRowProps): ReactNode {
         </span>
         {counter && <span className={styles.counter}>{counter}</span>}
       </NavLink>
-      {quickAction && <div className={styles.quickAction}>{quickAction}</div>}
+      {/* The action removes its own button, so the focus moves back to the row. */}
+      {quickAction && (
+        <div className={styles.quickAction} onClick={() => linkRef.current?.focus()}>
+          {quickAction}
+        </div>
+      )}
     </div>
   );
 }

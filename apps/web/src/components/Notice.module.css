@@ -33,6 +33,6 @@
   display: flex;
   align-self: center;
   gap: 4px;
-  margin-block: -8px;
+  margin-block: -12px;
   color: var(--color-text);
 }

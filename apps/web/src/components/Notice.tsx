@@ -1,11 +1,12 @@
 import { CircleAlert, type LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import text from '../styles/text.module.css';
 import styles from './Notice.module.css';
 
 export type Tone = 'neutral' | 'success' | 'warning' | 'danger';
 
 interface NoticeProps {
+  ref?: Ref<HTMLDivElement>;
   tone?: Tone;
   icon?: LucideIcon;
   title: string;
@@ -14,9 +15,14 @@ interface NoticeProps {
 }
 
 export function Notice(props: NoticeProps): ReactNode {
-  const { tone = 'neutral', icon: Icon = CircleAlert, title, action, children } = props;
+  const { ref, tone = 'neutral', icon: Icon = CircleAlert, title, action, children } = props;
   return (
-    <div className={styles.notice} data-tone={tone} role={tone === 'danger' ? 'alert' : 'status'}>
+    <div
+      ref={ref}
+      className={styles.notice}
+      data-tone={tone}
+      role={tone === 'danger' ? 'alert' : 'status'}
+    >
       <Icon size={20} />
       <div className={styles.text}>
         <strong>{title}</strong>
@@ -25,6 +31,11 @@ export function Notice(props: NoticeProps): ReactNode {
       {action && <div className={styles.action}>{action}</div>}
     </div>
   );
+}
+
+/** A failure can appear far from the sticky button that caused it. */
+function scrollIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
 }
 
 /** Renders nothing while `message` is `null`. */
@@ -37,7 +48,7 @@ export function ErrorNotice({
 }): ReactNode {
   if (message === null) return null;
   return (
-    <Notice tone="danger" title={title}>
+    <Notice ref={scrollIntoView} tone="danger" title={title}>
       {message}
     </Notice>
   );

@@ -2,8 +2,11 @@
   position: relative;
   height: 100%;
   overflow-y: auto;
+
   /* Keeps a focused control clear of the sticky buttons. */
-  scroll-padding-block: 48px 144px;
+  :is(input, textarea, summary) {
+    scroll-margin-block: 48px 144px;
+  }
 }
 
 .page {

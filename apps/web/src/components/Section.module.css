@@ -35,7 +35,7 @@
   align-items: center;
   gap: 8px 16px;
   min-height: 60px;
-  padding-block: 8px;
+  padding-block: 10px;
   border-bottom: var(--hairline);
 }
 

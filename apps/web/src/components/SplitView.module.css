@@ -78,4 +78,9 @@
     max-width: 18rem;
     text-wrap: balance;
   }
+
+  /* An empty list has nothing to select. */
+  .listPane:not(:has(li)) + * > & p {
+    visibility: hidden;
+  }
 }

@@ -113,3 +113,12 @@
     }
   }
 }
+
+/* There is one primary action at a time, and the page's own takes precedence. */
+.navigation:has(+ main [data-subpage='true'], + main button[data-variant='primary'])
+  .railHeader
+  > a {
+  border-color: var(--color-outline);
+  background: none;
+  color: inherit;
+}

@@ -1,4 +1,4 @@
-import { useAccount } from '@ebbkey/client/react';
+import { useAccount, usePendingEnvelopeIds } from '@ebbkey/client/react';
 import { Building2, KeyRound, Mail, Settings, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
@@ -6,7 +6,7 @@ import { Logo } from '../components/Logo';
 import { NewItemLink } from '../components/NewItemLink';
 import text from '../styles/text.module.css';
 import styles from './Navigation.module.css';
-import { usePendingEnvelopeIds, useResponseNotifications } from './pending-envelopes';
+import { useResponseNotifications } from './use-response-notifications';
 
 /** A rail on a desktop, and a tab bar on a phone. */
 export function Navigation(): ReactNode {

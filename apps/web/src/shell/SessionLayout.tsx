@@ -33,7 +33,7 @@ function OfflineBanner(): ReactNode {
         <p className={styles.offlineBanner}>
           <WifiOff size={16} />
           <span>
-            <strong>Offline</strong> Creating, locking and deleting need a connection.
+            <strong>Offline</strong> Showing saved data until you reconnect.
           </span>
         </p>
       )}

@@ -8,11 +8,24 @@
   }
 
   &[data-single-line='true'] {
-    flex-wrap: nowrap;
-    margin: -4px calc(-1 * var(--gutter));
-    padding: 4px var(--gutter);
-    overflow-x: auto;
-    scrollbar-width: none;
+    @media (pointer: coarse) {
+      flex-wrap: nowrap;
+      margin: -4px calc(-1 * var(--gutter));
+      padding: 4px var(--gutter);
+      overflow-x: auto;
+      scrollbar-width: none;
+    }
+
+    /* A mouse cannot scroll sideways, so the chips share the width instead. */
+    @media not (pointer: coarse) {
+      gap: 4px;
+
+      > .chip {
+        flex-grow: 1;
+        justify-content: center;
+        padding-inline: 4px;
+      }
+    }
   }
 }
 
@@ -45,8 +58,10 @@
     cursor: pointer;
   }
 
-  &:hover {
-    background: var(--color-hover);
+  @media (hover: hover) {
+    &:hover {
+      background: var(--color-hover);
+    }
   }
 
   &:has(:checked) {

@@ -12,7 +12,7 @@ interface RadioChipsProps<Value> extends FieldGroupProps {
   options: ChipOption<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Keeps the chips on one line, which scrolls sideways. */
+  /** Keeps the chips on one line, which scrolls sideways on a touch screen. */
   isSingleLine?: boolean;
 }
 

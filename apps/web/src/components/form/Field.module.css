@@ -76,5 +76,5 @@
 .row {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
-  gap: 16px;
+  gap: 20px 16px;
 }

@@ -25,7 +25,7 @@
     flex-direction: row;
     align-items: center;
     justify-content: end;
-    margin-inline: 0;
+    margin: 8px 0 0;
     padding: 16px 0;
     border-top: var(--hairline);
 

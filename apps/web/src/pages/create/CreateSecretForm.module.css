@@ -14,6 +14,13 @@
   @media (width >= 68rem) {
     --content-height: 18rem;
     grid-template-columns: minmax(0, 1fr) 23rem;
+    align-items: start;
+
+    /* The content stays in view while the settings scroll. */
+    > :first-child {
+      position: sticky;
+      top: 24px;
+    }
   }
 }
 

@@ -1,9 +1,7 @@
-import type { CreatedSecret } from '@ebbkey/client';
-import { useSecretForm } from '@ebbkey/client/react';
+import type { SecretForm } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Form, FormFooter, SubmitButton } from '../../components/form/Form';
-import { LeaveGuard } from '../../components/LeaveGuard';
 import { ErrorNotice } from '../../components/Notice';
 import { OptionalFields } from './OptionalFields';
 import { ContentFields } from './ContentFields';
@@ -11,12 +9,7 @@ import styles from './CreateSecretForm.module.css';
 import { LifetimeFields } from './LifetimeFields';
 import { TypeField } from './TypeField';
 
-interface CreateSecretFormProps {
-  onCreated: (created: CreatedSecret) => void;
-}
-
-export function CreateSecretForm({ onCreated }: CreateSecretFormProps): ReactNode {
-  const form = useSecretForm('text', onCreated);
+export function CreateSecretForm({ form }: { form: SecretForm }): ReactNode {
   const { values, isSubmitting, submitError } = form;
 
   return (
@@ -45,7 +38,6 @@ export function CreateSecretForm({ onCreated }: CreateSecretFormProps): ReactNod
           {submitError === null ? 'Create link' : 'Retry'}
         </SubmitButton>
       </FormFooter>
-      <LeaveGuard isActive={form.isDirty} />
     </Form>
   );
 }

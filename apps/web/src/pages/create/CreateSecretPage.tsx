@@ -1,53 +1,63 @@
-import { summarizeSecret, type CreatedSecret } from '@ebbkey/client';
+import { CONFIRMATIONS, getLinkAdvice, summarizeSecret, type CreatedSecret } from '@ebbkey/client';
+import { useAccount, useSecretForm } from '@ebbkey/client/react';
 import { useState, type ReactNode } from 'react';
 import { useLocation } from 'react-router';
 import { useSensitiveState } from '../../browser/use-sensitive-state';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { LinkReady } from '../../components/LinkReady';
+import { LoadStatus } from '../../components/LoadStatus';
 import { Page } from '../../components/Page';
-import { RequireAccount } from '../../components/RequireAccount';
 import { CreateSecretForm } from './CreateSecretForm';
 
+const PAGE_PROPS = { title: 'New secret', backTo: '/secrets', isWide: true };
+
 export function CreateSecretPage(): ReactNode {
+  // The form's defaults depend on the organisation's policy.
+  const { isLoaded, errorMessage } = useAccount();
   // Choosing "New secret" again starts over, although the URL stays the same.
-  return <CreateSecretFlow key={useLocation().key} />;
+  const { key } = useLocation();
+
+  if (isLoaded) return <CreateSecretFlow key={key} />;
+  return (
+    <Page {...PAGE_PROPS}>
+      <LoadStatus errorMessage={errorMessage} />
+    </Page>
+  );
 }
 
 /** The link exists only in this component's state: never in the URL, history or storage. */
 function CreateSecretFlow(): ReactNode {
   const [created, setCreated] = useSensitiveState<CreatedSecret>();
-  if (created !== null) return <SecretLinkReady {...created} />;
-  return (
-    <Page title="New secret" backTo="/secrets" isWide>
-      <RequireAccount>
-        <CreateSecretForm onCreated={setCreated} />
-      </RequireAccount>
-    </Page>
-  );
-}
-
-function SecretLinkReady({ secret, link, pin }: CreatedSecret): ReactNode {
   const [isLinkExported, setIsLinkExported] = useState(false);
-  const advice = 'The key is only in this link. Copy it now: it can’t be shown again.';
+  const form = useSecretForm('text', showLink);
+
+  function showLink(createdSecret: CreatedSecret): void {
+    form.resetForm();
+    setIsLinkExported(false);
+    setCreated(createdSecret);
+  }
+
   return (
     <>
-      <LinkReady
-        title="Your link is ready"
-        summary={summarizeSecret(secret)}
-        link={link}
-        pin={pin}
-        advice={pin === null ? advice : `${advice} Send the PIN another way.`}
-        donePath={`/secrets/${secret.id}`}
-        onLinkExported={() => setIsLinkExported(true)}
-      />
+      {created === null ? (
+        <Page {...PAGE_PROPS}>
+          <CreateSecretForm form={form} />
+        </Page>
+      ) : (
+        <LinkReady
+          title="Your link is ready"
+          summary={summarizeSecret(created.secret)}
+          link={created.link}
+          pin={created.pin}
+          advice={getLinkAdvice(created.secret)}
+          donePath={`/secrets/${created.secret.id}`}
+          onLinkExported={() => setIsLinkExported(true)}
+        />
+      )}
+      {/* One guard for both steps: a newly mounted one blocks nothing until its second render. */}
       <LeaveGuard
-        isActive={!isLinkExported}
-        confirmation={{
-          title: 'Leave without the link?',
-          message: 'You haven’t copied it, and it can’t be shown again.',
-          confirmLabel: 'Leave',
-          cancelLabel: 'Stay',
-        }}
+        isActive={created === null ? form.isDirty : !isLinkExported}
+        confirmation={created === null ? CONFIRMATIONS.discardChanges : CONFIRMATIONS.leaveLink}
       />
     </>
   );

@@ -1,4 +1,9 @@
-import { formatCountdown, REQUEST_KIND_NAMES, type CreatedEnvelope } from '@ebbkey/client';
+import {
+  ENVELOPE_NOTE_HINT,
+  REQUEST_KIND_NAMES,
+  summarizeEnvelope,
+  type CreatedEnvelope,
+} from '@ebbkey/client';
 import { useEnvelopeForm } from '@ebbkey/client/react';
 import { REQUEST_KINDS } from '@ebbkey/shared';
 import { useState, type ReactNode } from 'react';
@@ -28,14 +33,13 @@ export function CreateEnvelopePage(): ReactNode {
     );
   }
 
-  const { id, requestKind, expiresAt, createdAt } = created.envelope;
   return (
     <LinkReady
       title="Your envelope is ready"
-      summary={`${REQUEST_KIND_NAMES[requestKind]} · ${formatCountdown(expiresAt, Date.parse(createdAt))}`}
+      summary={summarizeEnvelope(created.envelope)}
       link={created.link}
       advice="Send this link to the person you’re asking. It accepts one response, which only this browser can open."
-      donePath={`/envelopes/${id}`}
+      donePath={`/envelopes/${created.envelope.id}`}
     />
   );
 }
@@ -54,7 +58,7 @@ function EnvelopeForm({ onCreated }: { onCreated: (created: CreatedEnvelope) => 
       />
       <TextField
         label="Note"
-        hint="Say what you need. The note isn’t encrypted, so keep secrets out of it."
+        hint={ENVELOPE_NOTE_HINT}
         isMultiline
         value={values.note}
         error={errors.note}

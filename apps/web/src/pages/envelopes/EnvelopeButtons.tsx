@@ -1,3 +1,4 @@
+import { CONFIRMATIONS } from '@ebbkey/client';
 import { useSession } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { useNavigate, type To } from 'react-router';
@@ -9,12 +10,7 @@ export function RejectButton({ envelopeId }: { envelopeId: string }): ReactNode 
   return (
     <ConfirmButton
       variant="danger"
-      confirmation={{
-        title: 'Reject this response?',
-        message: 'It is destroyed unread, and the envelope can’t be used again.',
-        confirmLabel: 'Reject',
-      }}
-      failureTitle="Not rejected"
+      confirmation={CONFIRMATIONS.rejectResponse}
       onConfirm={() => envelopes.rejectEnvelope(envelopeId)}
     >
       Reject
@@ -43,12 +39,7 @@ export function DeleteEnvelopeButton({
   return (
     <ConfirmButton
       variant="danger"
-      confirmation={{
-        title: 'Delete this envelope?',
-        message: 'Its link stops working, and any response is destroyed.',
-        confirmLabel: 'Delete',
-      }}
-      failureTitle="Not deleted"
+      confirmation={CONFIRMATIONS.deleteEnvelope}
       onConfirm={deleteEnvelope}
     >
       Delete

@@ -1,6 +1,6 @@
-import { ENVELOPE_STATE_TEXTS, formatDateTime, SECRET_STATE_TEXTS } from '@ebbkey/client';
+import { describeApprovedResponse, ENVELOPE_STATE_TEXTS, formatDateTime } from '@ebbkey/client';
 import { useSession } from '@ebbkey/client/react';
-import { formatCount, type Envelope, type EnvelopeState } from '@ebbkey/shared';
+import type { Envelope, EnvelopeState } from '@ebbkey/shared';
 import type { ReactNode } from 'react';
 import { DetailRow, Section } from '../../components/Section';
 import { StatusName } from '../../components/StatusName';
@@ -12,7 +12,7 @@ interface EnvelopeSettingsProps {
 }
 
 export function EnvelopeSettings({ envelope, state }: EnvelopeSettingsProps): ReactNode {
-  const { note, createdAt, submittedAt, expiresAt, secret, deviceName } = envelope;
+  const { note, createdAt, submittedAt, expiresAt, deviceName } = envelope;
   const nowMs = useSession().getNowMs();
 
   return (
@@ -28,7 +28,7 @@ export function EnvelopeSettings({ envelope, state }: EnvelopeSettingsProps): Re
             <StatusName status={ENVELOPE_STATE_TEXTS[state]} />
           </DetailRow>
           {state === 'approved' && (
-            <DetailRow name="Response">{describeResponse(secret)}</DetailRow>
+            <DetailRow name="Response">{describeApprovedResponse(envelope)}</DetailRow>
           )}
           <DetailRow name="Created">
             {formatDateTime(createdAt, nowMs)} · {deviceName}
@@ -43,11 +43,4 @@ export function EnvelopeSettings({ envelope, state }: EnvelopeSettingsProps): Re
       </Section>
     </>
   );
-}
-
-function describeResponse(secret: Envelope['secret']): string {
-  if (secret === null) return 'Deleted';
-  return secret.state === 'active'
-    ? `${formatCount(secret.remainingOpens, 'open')} left`
-    : SECRET_STATE_TEXTS[secret.state].name;
 }

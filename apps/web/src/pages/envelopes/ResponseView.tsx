@@ -1,4 +1,5 @@
 import {
+  CONFIRMATIONS,
   listContentFields,
   toContentFile,
   type ContentField,
@@ -39,12 +40,7 @@ export function ResponseView({ response }: { response: OpenedSecret }): ReactNod
       )}
       <LeaveGuard
         isActive={remainingOpens === 0 && !isExported}
-        confirmation={{
-          title: 'Leave without the response?',
-          message: 'That was its last open, so it can’t be shown again.',
-          confirmLabel: 'Leave',
-          cancelLabel: 'Stay',
-        }}
+        confirmation={CONFIRMATIONS.leaveResponse}
       />
     </Section>
   );

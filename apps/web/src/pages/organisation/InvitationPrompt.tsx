@@ -1,3 +1,4 @@
+import { MEMBERSHIP_EXPLANATION } from '@ebbkey/client';
 import { useAccount, useAction, useIsOffline, useSession } from '@ebbkey/client/react';
 import type { InvitationPreview } from '@ebbkey/shared';
 import { Building2 } from 'lucide-react';
@@ -6,6 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
 import { showToast } from '../../components/toast-store';
+import text from '../../styles/text.module.css';
 
 export interface PreviewedInvitation extends InvitationPreview {
   /** The invitation's link or token. */
@@ -34,7 +36,7 @@ export function InvitationPrompt(props: InvitationPromptProps): ReactNode {
     <EmptyState
       icon={Building2}
       title={`Join ${organisationName}?`}
-      description={`Its policy will apply to new secrets from ${user.email ?? 'this account'}. Its admins can’t see them, but leaving or being removed locks them.`}
+      description={MEMBERSHIP_EXPLANATION}
     >
       <ErrorNotice title="Not joined" message={errorMessage} />
       <Button
@@ -48,6 +50,7 @@ export function InvitationPrompt(props: InvitationPromptProps): ReactNode {
       <Button variant="quiet" onClick={onClose}>
         Not now
       </Button>
+      {user.email !== null && <span className={text.caption}>Signed in as {user.email}</span>}
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { formatCountdown } from '@ebbkey/client';
+import { CONFIRMATIONS, formatCountdown } from '@ebbkey/client';
 import { useInvitationForm, usePagedList, useSession } from '@ebbkey/client/react';
 import { useState, type ReactNode } from 'react';
 import { ClockText } from '../../components/ClockText';
@@ -34,12 +34,7 @@ export function InvitationsSection(): ReactNode {
               <ConfirmButton
                 isCompact
                 aria-label={`Revoke the invitation to ${email}`}
-                confirmation={{
-                  title: 'Revoke this invitation?',
-                  message: `The link that was sent to ${email} stops working.`,
-                  confirmLabel: 'Revoke',
-                }}
-                failureTitle="Not revoked"
+                confirmation={CONFIRMATIONS.revokeInvitation}
                 onConfirm={() => organisation.revokeInvitation(id)}
               >
                 Revoke

@@ -1,4 +1,4 @@
-import { ROLE_NAMES } from '@ebbkey/client';
+import { CONFIRMATIONS, getMemberName, ROLE_NAMES } from '@ebbkey/client';
 import {
   useAccount,
   useAction,
@@ -34,7 +34,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
   const isCurrentUser = useAccount().user.id === member.id;
   const isOffline = useIsOffline();
   const { runAction, errorMessage } = useAction();
-  const name = member.email ?? 'Member without an email address';
+  const name = getMemberName(member);
 
   return (
     <ItemRow
@@ -48,12 +48,7 @@ function MemberRow({ member }: { member: Member }): ReactNode {
           isCompact
           icon={UserMinus}
           aria-label={`Remove ${name}`}
-          confirmation={{
-            title: `Remove ${name}?`,
-            message: 'Their live organisation secrets are locked, and they can’t unlock them.',
-            confirmLabel: 'Remove',
-          }}
-          failureTitle="Not removed"
+          confirmation={CONFIRMATIONS.removeMember}
           onConfirm={() => removeMember(member.id)}
         />
       )}

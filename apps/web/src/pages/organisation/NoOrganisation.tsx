@@ -1,3 +1,4 @@
+import { ORGANISATION_EXPLANATION } from '@ebbkey/client';
 import { useAction, useOrganisationForm, useSession } from '@ebbkey/client/react';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '../../components/form/Field';
@@ -21,10 +22,7 @@ export function NoOrganisation(): ReactNode {
   }
   return (
     <>
-      <p className={text.muted}>
-        An organisation shares templates, labels and security keys, and sets limits for new secrets.
-        Admins never see members’ secrets.
-      </p>
+      <p className={text.muted}>{ORGANISATION_EXPLANATION}</p>
       <Form onSubmit={creationForm.submitForm}>
         <TextField
           label="New organisation’s name"

@@ -1,4 +1,4 @@
-import { isAdmin, ROLE_NAMES } from '@ebbkey/client';
+import { CONFIRMATIONS, isAdmin, ROLE_NAMES } from '@ebbkey/client';
 import { useAccount, useSession } from '@ebbkey/client/react';
 import type { Organisation } from '@ebbkey/shared';
 import type { ReactNode } from 'react';
@@ -37,13 +37,7 @@ function OrganisationSections({ name, policy }: Organisation): ReactNode {
           <ConfirmButton
             variant="danger"
             isCompact
-            confirmation={{
-              title: `Leave ${name}?`,
-              message:
-                'The live secrets that you created as a member are locked, and you can’t unlock them.',
-              confirmLabel: 'Leave',
-            }}
-            failureTitle="You’re still a member"
+            confirmation={CONFIRMATIONS.leaveOrganisation}
             onConfirm={leaveOrganisation}
           >
             Leave

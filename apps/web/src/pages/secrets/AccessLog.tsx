@@ -11,7 +11,8 @@ export function AccessLog({ secretId }: { secretId: string }): ReactNode {
   const accessLog = useAccessLog(secretId);
   return (
     <Section title="Access log">
-      <ul>
+      {/* Focusable so that the keyboard can scroll it on a page without buttons. */}
+      <ul tabIndex={accessLog.items.length > 0 ? 0 : undefined}>
         {accessLog.items.map(({ id, at, ip, result }) => (
           <ItemRow
             key={id}

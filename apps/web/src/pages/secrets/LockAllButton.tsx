@@ -1,5 +1,5 @@
+import { CONFIRMATIONS, describeLockedCount } from '@ebbkey/client';
 import { useSession } from '@ebbkey/client/react';
-import { formatCount } from '@ebbkey/shared';
 import { Lock } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { ConfirmButton } from '../../components/ConfirmButton';
@@ -10,11 +10,7 @@ export function LockAllButton(): ReactNode {
 
   async function lockAllSecrets(): Promise<void> {
     const lockedCount = await secrets.lockAllSecrets();
-    const title =
-      lockedCount === 0
-        ? 'No active secrets to lock'
-        : `Locked ${formatCount(lockedCount, 'secret')}`;
-    showToast({ tone: 'success', title });
+    showToast({ tone: 'success', title: describeLockedCount(lockedCount) });
   }
 
   return (
@@ -22,13 +18,8 @@ export function LockAllButton(): ReactNode {
       variant="quiet"
       isCompact
       icon={Lock}
-      confirmation={{
-        title: 'Lock all active secrets?',
-        message: 'None of your links will open until you unlock them, one by one.',
-        confirmLabel: 'Lock all',
-        isReversible: true,
-      }}
-      failureTitle="Not locked"
+      confirmation={CONFIRMATIONS.lockAllSecrets}
+      isReversible
       onConfirm={lockAllSecrets}
     >
       Lock all

@@ -1,4 +1,5 @@
 import {
+  CONFIRMATIONS,
   explainLockResult,
   explainSecretState,
   getLockAction,
@@ -60,12 +61,7 @@ export function SecretDetail({ secret, backTo }: { secret: Secret; backTo: To })
       )}
       <ConfirmButton
         variant="danger"
-        confirmation={{
-          title: 'Delete this secret?',
-          message: 'Its link stops working for good. The access log is kept for 30 days.',
-          confirmLabel: 'Delete',
-        }}
-        failureTitle="Not deleted"
+        confirmation={CONFIRMATIONS.deleteSecret}
         onConfirm={deleteSecret}
       >
         Delete

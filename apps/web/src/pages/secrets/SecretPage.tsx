@@ -23,8 +23,8 @@ export function SecretPage(): ReactNode {
   if (secret === null) {
     return (
       <Page title="Deleted secret" backTo={backTo}>
-        <Notice icon={Trash2} title="This secret isn’t in your account">
-          When you delete a secret, its access log is kept for 30 days.
+        <Notice icon={Trash2} title="This secret is no longer in your list">
+          The account that deleted it can read its access log for 30 days.
         </Notice>
         <AccessLog secretId={id} />
       </Page>

@@ -1,5 +1,5 @@
+import { CONFIRMATIONS, describeRevokedSessions, getMemberName } from '@ebbkey/client';
 import { useAccount, useSession } from '@ebbkey/client/react';
-import { formatCount } from '@ebbkey/shared';
 import type { ReactNode } from 'react';
 import { useNavigate } from 'react-router';
 import { Button } from '../../components/Button';
@@ -20,11 +20,7 @@ export function AccountSection(): ReactNode {
 
   async function signOutOtherDevices(): Promise<void> {
     const { revokedCount } = await session.signOutOtherDevices();
-    const title =
-      revokedCount === 0
-        ? 'No other device was signed in'
-        : `Signed out ${formatCount(revokedCount, 'other device')}`;
-    showToast({ tone: 'success', title });
+    showToast({ tone: 'success', title: describeRevokedSessions(revokedCount) });
   }
 
   async function deleteAccount(): Promise<void> {
@@ -35,10 +31,7 @@ export function AccountSection(): ReactNode {
   return (
     <Section title="Account">
       <ul>
-        <ItemRow
-          title={user.email ?? 'No email address'}
-          description={`Signed in to ${location.host}`}
-        >
+        <ItemRow title={getMemberName(user)} description={`Signed in to ${location.host}`}>
           <Button isCompact onClick={signOut}>
             Sign out
           </Button>
@@ -46,13 +39,8 @@ export function AccountSection(): ReactNode {
         <ItemRow title="Other devices" description="For a lost phone or a shared computer.">
           <ConfirmButton
             isCompact
-            confirmation={{
-              title: 'Sign out other devices?',
-              message: 'Every other phone, browser and extension will have to sign in again.',
-              confirmLabel: 'Sign them out',
-              isReversible: true,
-            }}
-            failureTitle="Not signed out"
+            confirmation={CONFIRMATIONS.signOutOtherDevices}
+            isReversible
             onConfirm={signOutOtherDevices}
           >
             Sign out other devices
@@ -62,13 +50,7 @@ export function AccountSection(): ReactNode {
           <ConfirmButton
             variant="danger"
             isCompact
-            confirmation={{
-              title: 'Delete your account?',
-              message:
-                'All your secrets, envelopes and access logs are destroyed, and every link stops working. This can’t be undone.',
-              confirmLabel: 'Delete account',
-            }}
-            failureTitle="Not deleted"
+            confirmation={CONFIRMATIONS.deleteAccount}
             onConfirm={deleteAccount}
           >
             Delete account

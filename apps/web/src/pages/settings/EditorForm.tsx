@@ -31,7 +31,7 @@ export function EditorForm({ form, isNew, submitLabel, children }: EditorFormPro
       {isNew && isAdmin(user) && (
         <CheckboxRow
           label="Share with the organisation"
-          hint="Every member can use it. Only admins can change it."
+          hint="Members can use it; only admins can edit it."
           isChecked={form.values.isShared}
           onChange={(isShared) => form.updateValues({ isShared })}
         />

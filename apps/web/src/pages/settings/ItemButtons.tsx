@@ -1,5 +1,5 @@
 import { Pencil, Trash2 } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { ButtonLink } from '../../components/Button';
 import { ConfirmButton } from '../../components/ConfirmButton';
 
@@ -7,26 +7,6 @@ export function EditItemLink({ id, name }: { id: string; name: string }): ReactN
   return <ButtonLink variant="quiet" isCompact icon={Pencil} aria-label={`Edit ${name}`} to={id} />;
 }
 
-interface DeleteItemButtonProps {
-  name: string;
-  consequence: string;
-  onDelete: () => Promise<void>;
-}
-
-export function DeleteItemButton({
-  name,
-  consequence,
-  onDelete,
-}: DeleteItemButtonProps): ReactNode {
-  return (
-    <ConfirmButton
-      variant="quiet"
-      isCompact
-      icon={Trash2}
-      aria-label={`Delete ${name}`}
-      confirmation={{ title: `Delete “${name}”?`, message: consequence, confirmLabel: 'Delete' }}
-      failureTitle="Not deleted"
-      onConfirm={onDelete}
-    />
-  );
+export function DeleteItemButton(props: ComponentProps<typeof ConfirmButton>): ReactNode {
+  return <ConfirmButton variant="quiet" isCompact icon={Trash2} {...props} />;
 }

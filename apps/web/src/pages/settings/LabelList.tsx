@@ -1,4 +1,4 @@
-import { canEditItem } from '@ebbkey/client';
+import { canEditItem, CONFIRMATIONS } from '@ebbkey/client';
 import { useAccount, useSession } from '@ebbkey/client/react';
 import { Tag } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -26,9 +26,9 @@ export function LabelList(): ReactNode {
             <>
               <EditItemLink id={label.id} name={label.name} />
               <DeleteItemButton
-                name={label.name}
-                consequence="Secrets lose this label. Who can open them doesn’t change."
-                onDelete={() => account.deleteLabel(label.id)}
+                aria-label={`Delete ${label.name}`}
+                confirmation={CONFIRMATIONS.deleteLabel}
+                onConfirm={() => account.deleteLabel(label.id)}
               />
             </>
           )}

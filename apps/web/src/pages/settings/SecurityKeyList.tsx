@@ -1,4 +1,4 @@
-import { canEditItem, formatDateTime } from '@ebbkey/client';
+import { canEditItem, CONFIRMATIONS, formatDateTime } from '@ebbkey/client';
 import { useAccount, useSession } from '@ebbkey/client/react';
 import { Usb } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -24,9 +24,9 @@ export function SecurityKeyList(): ReactNode {
         >
           {canEditItem(user, securityKey) && (
             <DeleteItemButton
-              name={securityKey.name}
-              consequence="Nobody will be able to open a secret that accepts only this key."
-              onDelete={() => account.deleteSecurityKey(securityKey.id)}
+              aria-label={`Remove ${securityKey.name}`}
+              confirmation={CONFIRMATIONS.removeSecurityKey}
+              onConfirm={() => account.deleteSecurityKey(securityKey.id)}
             />
           )}
         </ItemRow>

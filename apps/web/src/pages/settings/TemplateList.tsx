@@ -1,4 +1,4 @@
-import { canEditItem, summarizeTemplate } from '@ebbkey/client';
+import { canEditItem, CONFIRMATIONS, summarizeTemplate } from '@ebbkey/client';
 import { useAccount, useSession } from '@ebbkey/client/react';
 import { LayoutTemplate } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -26,9 +26,9 @@ export function TemplateList(): ReactNode {
             <>
               <EditItemLink id={template.id} name={template.name} />
               <DeleteItemButton
-                name={template.name}
-                consequence="Secrets that were made from this template keep their settings."
-                onDelete={() => account.deleteTemplate(template.id)}
+                aria-label={`Delete ${template.name}`}
+                confirmation={CONFIRMATIONS.deleteTemplate}
+                onConfirm={() => account.deleteTemplate(template.id)}
               />
             </>
           )}

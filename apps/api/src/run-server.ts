@@ -36,7 +36,10 @@ async function closeGracefully(server: ApiServer): Promise<void> {
     () => server.server.closeIdleConnections(),
     IDLE_CONNECTION_CHECK_INTERVAL_MS,
   );
-  const timeout = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  const timeout = setTimeout(() => {
+    server.server.closeAllConnections();
+    for (const socket of server.websocketServer.clients) socket.terminate();
+  }, SHUTDOWN_TIMEOUT_MS);
   await server.close();
   clearInterval(interval);
   clearTimeout(timeout);

@@ -1,3 +1,5 @@
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { describe, expect, it } from 'vitest';
 import { useTestApi } from '../test/test-api';
 
@@ -21,6 +23,25 @@ it.each([
 
   expect(response).toMatchObject({ status, headers: { 'cache-control': 'no-store' } });
   expect(response.body).toEqual({ code, message: expect.any(String) });
+});
+
+it('accepts a Content-Type on a request without a body', async () => {
+  const owner = await api.signIn();
+  const headers = { 'content-type': 'application/json' };
+
+  expect((await owner.request('POST', '/secrets/lock-all', undefined, { headers })).status).toBe(
+    200,
+  );
+});
+
+it('closes the connection of a WebSocket upgrade with an undecodable URL', async () => {
+  const socket = connect(api.dependencies.config.port, '127.0.0.1');
+
+  socket.write(
+    'GET /%zz HTTP/1.1\r\nHost: localhost\r\nConnection: upgrade\r\nUpgrade: websocket\r\n\r\n',
+  );
+
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 400/);
 });
 
 describe('CORS', () => {

@@ -5,8 +5,9 @@ import { SECONDS_PER_HOUR } from '@ebbkey/shared';
 import Fastify, { type FastifyPluginAsync } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ApiDependencies, ApiServer } from './dependencies';
-import { DEFAULT_HEADERS, setDefaultHeaders } from './http/default-headers';
-import { handleError } from './http/error-handler';
+import { setDefaultHeaders } from './http/default-headers';
+import { ignoreEmptyBodyType } from './http/empty-body';
+import { handleError, handleRouterError } from './http/error-handler';
 import { createNotFoundError } from './http/http-error';
 import { createLoggingOptions } from './http/logging';
 import { addRequestGuard } from './http/request-guard';
@@ -40,9 +41,7 @@ export async function createApiServer(dependencies: ApiDependencies): Promise<Ap
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     connectionTimeout: SOCKET_TIMEOUT_MS,
-    // No hook runs for a URL that the router cannot decode.
-    frameworkErrors: (error, request, reply) =>
-      handleError(error, request, reply.headers(DEFAULT_HEADERS)),
+    frameworkErrors: handleRouterError,
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(compileValidator);
@@ -72,6 +71,7 @@ export async function createApiServer(dependencies: ApiDependencies): Promise<Ap
 const guardedRoutes: FastifyPluginAsync<ApiDependencies> = async (server, dependencies) => {
   await server.register(fastifyMultipart);
   await addRequestGuard(server, dependencies);
+  server.addHook('onRequest', ignoreEmptyBodyType);
   server.addHook('onSend', discardUnreadBody);
 
   await server.register(accountRoutes, dependencies);

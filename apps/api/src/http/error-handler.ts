@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@ebbkey/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable, isReferencedRowMissing } from '../db/database-errors';
+import { DEFAULT_HEADERS } from './default-headers';
 import { createMalformedRequestError, createUnavailableError, HttpError } from './http-error';
 
 /** Answers every failure as `{ code, message }`, without echoing the URL or the body. */
@@ -13,6 +14,17 @@ export function handleError(error: Error, request: FastifyRequest, reply: Fastif
     .code(statusCode)
     .type('application/json')
     .send({ code, message } satisfies ErrorBody);
+}
+
+/** Answers a URL that the router cannot decode. No hook runs for such a request. */
+export function handleRouterError(
+  error: Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  // No timeout applies to the connection of a WebSocket upgrade, so it would stay open.
+  if ('upgrade' in request.headers) reply.raw.once('finish', () => request.socket.destroy());
+  handleError(error, request, reply.headers(DEFAULT_HEADERS));
 }
 
 function toHttpError(error: Error): HttpError {

@@ -26,6 +26,7 @@ const RESPONSE_SECRET_TITLE = 'Envelope response';
 export type NewResponse = ReceivedBody & {
   header: string;
   sealedLinkKey: string;
+  submitterIp: string;
   secretAccessTokenHash: Buffer;
 };
 

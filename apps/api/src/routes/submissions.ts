@@ -13,6 +13,7 @@ import { getCurrentState } from '../db/states';
 import type { RoutePlugin } from '../dependencies';
 import { createBackgroundMailer } from '../email/background-mailer';
 import { createEnvelopeResponseMessage } from '../email/envelope-response-message';
+import { getClientAddress } from '../http/client-address';
 import { createGoneError, HttpError } from '../http/http-error';
 import { hashToken, isEqualHash } from '../tokens';
 import { receiveBody } from '../uploads/receive-body';
@@ -53,12 +54,14 @@ export const submissionRoutes: RoutePlugin = (server, dependencies, done) => {
   async function storeResponse(
     envelope: EnvelopeWithOwnerEmail,
     { settings, source }: UploadRequest<SubmissionSettings>,
+    submitterIp: string,
   ): Promise<boolean> {
     if (envelope.state !== 'open') return false;
     const type = SECRET_TYPE_BY_REQUEST_KIND[envelope.requestKind];
     const response = {
       header: settings.ciphertextHeader,
       sealedLinkKey: settings.sealedLinkKey,
+      submitterIp,
       secretAccessTokenHash: hashToken(settings.secretAccessToken),
     };
     return receiveBody(
@@ -102,7 +105,7 @@ export const submissionRoutes: RoutePlugin = (server, dependencies, done) => {
       const { accessToken, secretAccessToken } = upload.settings;
       const envelope = await getEnvelope(getLinkId(request), accessToken);
 
-      if (await storeResponse(envelope, upload)) {
+      if (await storeResponse(envelope, upload, getClientAddress(request).ip)) {
         const { ownerEmail } = envelope;
         if (ownerEmail !== null) sendMailInBackground(createEnvelopeResponseMessage(ownerEmail));
       } else {

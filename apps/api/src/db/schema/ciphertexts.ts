@@ -23,6 +23,8 @@ export const ciphertexts = pgTable(
     pinHash: bytea(),
     /** For an envelope's response: the link key, encrypted to the owner's device. */
     sealedLinkKey: text(),
+    /** For an envelope's response. No route returns it; it lets an operator trace abuse. */
+    submitterIp: text(),
   },
   (table) => [
     uniqueIndex('ciphertexts_secret_index').on(table.secretId),

@@ -19,11 +19,14 @@ export function SecretPage({ id, fragmentKey }: PageProps): VNode {
       />
     );
   }
+
+  const { remainingOpens } = closedSecret;
+  const opensText = formatRemainingOpens(remainingOpens);
   return (
     <Screen
       icon={Check}
       tone="accent"
-      title={formatRemainingOpens(closedSecret.remainingOpens)}
+      title={remainingOpens === 0 ? opensText : `Closed, with ${opensText}`}
       description="The content has been cleared from this page. You can close the tab."
     />
   );

@@ -127,7 +127,7 @@ a {
 
 /* Scanners expect dark modules on a light ground, whatever the colour scheme. */
 .card.qr-code {
-  aspect-ratio: 1;
+  max-height: min(100vw - 32px, 28rem);
   background: white;
   fill: var(--color-brand-background);
 }

@@ -104,6 +104,10 @@ strong {
   color: var(--color-danger);
 }
 
+main > .error {
+  margin-top: 16px;
+}
+
 .card,
 .icon-tile {
   border: var(--hairline);

@@ -5,6 +5,10 @@ import type { VNode } from 'preact';
 import { useMemo } from 'preact/hooks';
 import { FieldList } from './FieldList';
 
+// A dense code grows up to the card's width; a sparse one leaves room for the rest of the screen.
+const MIN_HEIGHT_PIXELS = 240;
+const PIXELS_PER_MODULE = 4;
+
 export function QrView({ bytes, onCopied }: { bytes: Uint8Array; onCopied: () => void }): VNode {
   const { moduleCount, pathData } = useMemo(() => createQrImage(bytes), [bytes]);
   const text = decodeText(bytes);
@@ -15,6 +19,7 @@ export function QrView({ bytes, onCopied }: { bytes: Uint8Array; onCopied: () =>
         class="card qr-code"
         role="img"
         aria-label="QR code"
+        height={Math.max(MIN_HEIGHT_PIXELS, moduleCount * PIXELS_PER_MODULE)}
         viewBox={`0 0 ${moduleCount} ${moduleCount}`}
       >
         <path d={pathData} />

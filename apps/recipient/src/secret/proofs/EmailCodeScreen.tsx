@@ -40,7 +40,7 @@ export function EmailCodeScreen({ request, isBusy, onSubmit }: ProofScreenProps)
           isDisabled={isBusy || remainingSeconds > 0}
           onClick={() => onSubmit({ resendEmailCode: true })}
         >
-          Resend code{remainingSeconds > 0 && ` in ${remainingSeconds} s`}
+          Resend code{remainingSeconds > 0 && ` in ${remainingSeconds}\u00a0s`}
         </Button>
       </DigitsForm>
     </Screen>

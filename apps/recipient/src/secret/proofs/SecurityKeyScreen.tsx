@@ -1,7 +1,4 @@
-import {
-  startAuthentication,
-  type PublicKeyCredentialRequestOptionsJSON,
-} from '@simplewebauthn/browser';
+import type { WebAuthnJson } from '@ebbkey/shared';
 import { KeyRound } from 'lucide';
 import type { VNode } from 'preact';
 import { useState } from 'preact/hooks';
@@ -12,17 +9,15 @@ import type { ProofScreenProps } from './proof-screen-props';
 
 // For privacy, browsers report a cancelled prompt, a timeout and an unknown key as the same error.
 const NO_ASSERTION_MESSAGE =
-  'No matching security key answered. Connect it and try again. If you’re inside another app, open this link in your browser.';
+  'No matching security key answered. Connect it and try again, or open this link in an up-to-date browser.';
 
 export function SecurityKeyScreen({ request, isBusy, onSubmit }: ProofScreenProps): VNode {
   const [promptStatus, setPromptStatus] = useState<'idle' | 'open' | 'failed'>('idle');
 
-  async function requestAssertion(): Promise<void> {
-    const optionsJSON =
-      request.assertionOptions as unknown as PublicKeyCredentialRequestOptionsJSON;
+  async function submitAssertion(): Promise<void> {
     setPromptStatus('open');
     try {
-      onSubmit({ assertion: { ...(await startAuthentication({ optionsJSON })) } });
+      onSubmit({ assertion: await getAssertion(request.assertionOptions) });
       setPromptStatus('idle');
     } catch {
       setPromptStatus('failed');
@@ -36,7 +31,7 @@ export function SecurityKeyScreen({ request, isBusy, onSubmit }: ProofScreenProp
       title="Use your security key"
       description="This secret opens only with a key that the sender chose. Have it ready, then follow your browser’s prompt."
       actions={
-        <Button isBusy={isBusy || promptStatus === 'open'} onClick={() => void requestAssertion()}>
+        <Button isBusy={isBusy || promptStatus === 'open'} onClick={() => void submitAssertion()}>
           Use security key
         </Button>
       }
@@ -44,4 +39,12 @@ export function SecurityKeyScreen({ request, isBusy, onSubmit }: ProofScreenProp
       <ErrorMessage message={promptStatus === 'failed' ? NO_ASSERTION_MESSAGE : undefined} />
     </Screen>
   );
+}
+
+async function getAssertion(options: unknown): Promise<WebAuthnJson> {
+  const publicKey = PublicKeyCredential.parseRequestOptionsFromJSON(
+    options as PublicKeyCredentialRequestOptionsJSON,
+  );
+  const credential = (await navigator.credentials.get({ publicKey })) as PublicKeyCredential;
+  return credential.toJSON() as WebAuthnJson;
 }

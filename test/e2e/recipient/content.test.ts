@@ -37,6 +37,15 @@ test.describe('text', () => {
     });
   }
 
+  test('256 KB without a space is shown in full', async ({ page, owner }) => {
+    const text = 'x'.repeat(MAX_CONTENT_BYTES.text);
+
+    await revealNewSecret(page, owner, { content: { type: 'text', text } });
+
+    expect(await getValues(page).textContent()).toHaveLength(text.length);
+    await expect(getButton(page, 'Copy')).toBeInViewport();
+  });
+
   test('a refused clipboard write is reported, and the text stays selectable', async ({
     page,
     owner,
@@ -132,7 +141,7 @@ test.describe('QR code', () => {
 
   for (const bytes of [encodeUtf8(wifiText), generateTestBytes(MAX_CONTENT_BYTES.qr)]) {
     test(`${bytes.length} bytes decode from a phone's screen and from the download`, async ({
-      page,
+      isolatedPage: page,
       owner,
     }) => {
       await revealNewSecret(page, owner, { content: { type: 'qr', bytes } });
@@ -145,7 +154,7 @@ test.describe('QR code', () => {
     });
   }
 
-  test('a code that holds text can be copied', async ({ page, owner }) => {
+  test('a code that holds text can be copied', async ({ isolatedPage: page, owner }) => {
     await revealNewSecret(page, owner, { content: { type: 'qr', bytes: encodeUtf8(wifiText) } });
 
     await getButton(page, 'Copy Contents').click();

@@ -3,7 +3,7 @@ import { recordRequests } from '../../support/traffic';
 import { expect, test } from './fixtures';
 import { createFileContent, expectHeading, getButton, revealNewSecret } from './secret-page';
 
-// The `context` fixture fails any test in which the browser reports a CSP violation.
+// The fixtures fail any test in which the browser reports a CSP violation.
 
 for (const [path, maxSizeBytes] of [
   ['/s/id', 25_000],

@@ -135,7 +135,10 @@ test('markup in the note stays text', async ({ page, owner }) => {
   await expect(page.getByText(note)).toBeVisible();
 });
 
-test('a network error keeps the input, which can be sent again', async ({ page, owner }) => {
+test('a network error keeps the input, which can be sent again', async ({
+  isolatedPage: page,
+  owner,
+}) => {
   const envelope = await openNewEnvelope(page, owner);
   await page.getByLabel('Password').fill(PASSWORD);
   await page.context().setOffline(true);
@@ -163,7 +166,7 @@ test('a retry after a lost response is confirmed', async ({ page, owner }) => {
   await expectHeading(page, 'Sent securely');
 });
 
-test('a stalled upload times out and keeps the file', async ({ page, owner }) => {
+test('a stalled upload times out and keeps the file', async ({ isolatedPage: page, owner }) => {
   await page.clock.install();
   const { id } = await openNewEnvelope(page, owner, { requestKind: 'file' });
   await chooseFile(page, createFileContent(1_000, 'lease.pdf'));

@@ -16,7 +16,7 @@ import {
   revealNewSecret,
 } from './secret-page';
 
-test('the first step summarises the secret', async ({ page, owner }) => {
+test('the first step summarises the secret', async ({ isolatedPage: page, owner }) => {
   const { link, secret } = await createSecret(owner, {
     content: createFileContent(14_400),
     maxOpens: 3,
@@ -110,7 +110,7 @@ test('Retry after a failed check returns to Reveal without using an open', async
   expect(await getSecret(secret)).toMatchObject({ openCount: 0 });
 });
 
-test('a stalled request times out into Retry', async ({ page, owner }) => {
+test('a stalled request times out into Retry', async ({ isolatedPage: page, owner }) => {
   const { link } = await createSecret(owner);
   await page.clock.install();
   await page.route('**/open', () => undefined);

@@ -77,7 +77,7 @@ test.describe('email code', () => {
     expect(await listResults(secret)).toEqual(['denied_email', 'opened']);
   });
 
-  test('Resend sends a new code after 30 seconds', async ({ page, api, owner }) => {
+  test('Resend sends a new code after 30 seconds', async ({ isolatedPage: page, api, owner }) => {
     await page.clock.setFixedTime(0);
     await revealNewSecret(page, owner, { emailCheck: owner.email });
     await expect(getButton(page, 'Resend code in 30 s')).toBeDisabled();

@@ -1,4 +1,4 @@
-import { summarizeSecret, type CreatedSecret } from '@ebbkey/client';
+import { getLinkAdvice, summarizeSecret, type CreatedSecret } from '@ebbkey/client';
 import { useClipboard } from '@ebbkey/client/react';
 import { Check, Copy } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -29,10 +29,7 @@ export function LinkScreen({ created, onDone, children }: LinkScreenProps): Reac
         <output className="link-text mono" aria-label="Link" translate="no">
           {link}
         </output>
-        <p className="caption">
-          The key is only in this link. Copy it now: it can’t be shown again.
-          {pin !== null && ' Send the PIN another way.'}
-        </p>
+        <p className="caption">{getLinkAdvice(secret)}</p>
       </div>
       {children}
       <div className="button-stack">

@@ -33,6 +33,10 @@ class RedactingLogController extends LogController {
     request.log.info(entry, 'request completed');
   }
 
+  override streamError(error: Error, request: FastifyRequest): void {
+    request.log.info({ ...serializeRequest(request), err: error }, 'response aborted');
+  }
+
   override replyAlreadySent(_error: unknown, request: FastifyRequest): void {
     request.log.warn(serializeRequest(request), 'reply already sent');
   }

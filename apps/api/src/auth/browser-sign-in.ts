@@ -52,8 +52,11 @@ export async function startBrowserSignIn(
 
   const checks = { state: generateToken(), nonce: generateToken(), codeVerifier: generateToken() };
   const { state, ...storedChecks } = checks;
+  // Any app on a phone can claim the URL scheme, so it must not get a code unnoticed (RFC 8252).
+  const requiresInteraction = client.clientRedirectUri === MOBILE_REDIRECT_URI;
   try {
-    const pendingUrl = getBrowserProvider(context, provider).createAuthorizationUrl(checks);
+    const browserProvider = getBrowserProvider(context, provider);
+    const pendingUrl = browserProvider.createAuthorizationUrl(checks, { requiresInteraction });
     const authorizationUrl = await awaitProviderResult(context, provider, pendingUrl);
     const request = { ...client, ...storedChecks, provider };
     await insertAuthorizationRequest(database, state, request, clock.now());

@@ -35,7 +35,11 @@ export interface AuthorizationChecks {
 }
 
 export interface BrowserProvider {
-  createAuthorizationUrl(checks: AuthorizationChecks): Promise<string>;
+  /** With `requiresInteraction`, an existing session at the provider is not enough. */
+  createAuthorizationUrl(
+    checks: AuthorizationChecks,
+    options: { requiresInteraction: boolean },
+  ): Promise<string>;
   verifyCallback(parameters: URLSearchParams, checks: AuthorizationChecks): Promise<Identity>;
 }
 

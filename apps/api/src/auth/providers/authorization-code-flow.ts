@@ -7,6 +7,8 @@ interface FlowOptions {
   getConfiguration: () => openid.Configuration | Promise<openid.Configuration>;
   /** The scope and any other provider-specific parameter of the authorization request. */
   parameters: Record<string, string>;
+  /** Makes the provider ask the user. Omit it for a provider that always does. */
+  interactionParameters?: Record<string, string>;
   /** Apple requires the refresh token to be kept, so that account deletion can revoke it. */
   keepsAppleGrant?: boolean;
 }
@@ -25,13 +27,14 @@ export function createClientConfiguration(
 
 /** OpenID Connect's authorization code flow, with PKCE, `state` and `nonce`. */
 export function createAuthorizationCodeFlow(
-  { getConfiguration, parameters, keepsAppleGrant = false }: FlowOptions,
+  { getConfiguration, parameters, interactionParameters, keepsAppleGrant = false }: FlowOptions,
   { callbackUrl }: ProviderContext,
 ): BrowserProvider {
   return {
-    async createAuthorizationUrl({ state, nonce, codeVerifier }) {
+    async createAuthorizationUrl({ state, nonce, codeVerifier }, { requiresInteraction }) {
       const url = openid.buildAuthorizationUrl(await getConfiguration(), {
         ...parameters,
+        ...(requiresInteraction && interactionParameters),
         redirect_uri: callbackUrl,
         state,
         nonce,

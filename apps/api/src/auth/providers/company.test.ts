@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { MOBILE_REDIRECT_URI, WEB_REDIRECT_PATH } from '@ebbkey/shared';
 import Provider from 'oidc-provider';
 import { afterAll, expect, it, vi } from 'vitest';
 import { exchangeCode, getRedirectUrl, startSignIn } from '../../../test/browser-sign-in';
@@ -102,11 +103,20 @@ it('issues no code for a callback that names another issuer', async () => {
   expect((await openCallback(callbackUrl)).searchParams.has('code')).toBe(false);
 });
 
+it.each([
+  ['login', MOBILE_REDIRECT_URI],
+  [null, WEB_REDIRECT_PATH],
+])('sends the prompt %s for the redirect_uri %s', async (expectedPrompt, uri) => {
+  const { searchParams } = await startSignIn(api, { redirect_uri: new URL(uri, api.origin).href });
+  expect(searchParams.get('prompt')).toBe(expectedPrompt);
+});
+
 it('repeats discovery after it has failed', async () => {
   const fetchOnSecondTry = vi.fn(fetchFromProvider).mockRejectedValueOnce(new TypeError('refused'));
   const { oidc } = createIdentityProviders(config, systemClock, fetchOnSecondTry).browser;
   const checks = { state: 'state', nonce: 'nonce', codeVerifier: 'verifier' };
+  const options = { requiresInteraction: false };
 
-  await expect(oidc?.createAuthorizationUrl(checks)).rejects.toThrow('refused');
-  expect(await oidc?.createAuthorizationUrl(checks)).toContain(ISSUER);
+  await expect(oidc?.createAuthorizationUrl(checks, options)).rejects.toThrow('refused');
+  expect(await oidc?.createAuthorizationUrl(checks, options)).toContain(ISSUER);
 });

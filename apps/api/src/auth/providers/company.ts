@@ -20,6 +20,12 @@ export function createCompanyProvider(
     return configuration;
   }
 
-  const parameters = { scope: 'openid email' };
-  return createAuthorizationCodeFlow({ getConfiguration, parameters }, context);
+  return createAuthorizationCodeFlow(
+    {
+      getConfiguration,
+      parameters: { scope: 'openid email' },
+      interactionParameters: { prompt: 'login' },
+    },
+    context,
+  );
 }

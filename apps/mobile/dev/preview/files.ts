@@ -1,3 +1,4 @@
+import { downloadFile } from '@ebbkey/client/browser';
 import { sanitizeFileName } from '@ebbkey/shared';
 import type { FileService } from '../../src/services';
 
@@ -23,12 +24,7 @@ export const fileService: FileService = {
     };
   },
   saveFile: (fileName, bytes) => {
-    const href = URL.createObjectURL(new Blob([bytes], { type: 'application/octet-stream' }));
-    Object.assign(document.createElement('a'), {
-      href,
-      download: sanitizeFileName(fileName),
-    }).click();
-    URL.revokeObjectURL(href);
+    downloadFile({ fileName: sanitizeFileName(fileName), bytes });
     return Promise.resolve(true);
   },
 };

@@ -50,6 +50,11 @@
       input[type='checkbox']:not(:checked) + div {
         background: none;
       }
+      /* As in React Native's layout, text neither shrinks by default nor widens its box. */
+      * {
+        min-width: 0;
+        flex-shrink: 0;
+      }
     </style>
   </head>
   <body>

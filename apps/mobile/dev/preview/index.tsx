@@ -2,6 +2,7 @@
 // `?account=ana` signs in as ana@example.test. `fakePush` is available in the console.
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
+import { suppressClicksAfterDrags } from './mouse';
 import { createPreviewServices } from './services';
 
 const rootElement = document.getElementById('root');
@@ -13,4 +14,5 @@ const accountName = new URLSearchParams(location.search).get('account') ?? undef
 const { services, fakePush } = createPreviewServices(rootElement.dataset.apiUrl, accountName);
 Object.assign(window, { fakePush });
 
+suppressClicksAfterDrags();
 createRoot(rootElement).render(<App services={services} />);

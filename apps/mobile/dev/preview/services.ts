@@ -1,4 +1,5 @@
 import type { ClientPlatform, KeyValueStore } from '@ebbkey/client';
+import { browserNetwork } from '@ebbkey/client/browser';
 import type { Services } from '../../src/services';
 import { createFakePush, type FakePush } from '../fake-push';
 import { createFakeBrowserSignIn, createFakeProviders } from '../fakeAuth';
@@ -19,17 +20,7 @@ function createPlatform(apiUrl: string): ClientPlatform {
     webCrypto: crypto,
     secureStore: browserStore,
     cacheStore: browserStore,
-    createUploadPart: (ciphertextBody) => Promise.resolve({ value: new Blob([ciphertextBody]) }),
-    createWebSocket: (url) => new WebSocket(url),
-    subscribeToConnectivity: (listener) => {
-      const controller = new AbortController();
-      for (const eventName of ['online', 'offline']) {
-        addEventListener(eventName, () => listener(navigator.onLine), {
-          signal: controller.signal,
-        });
-      }
-      return () => controller.abort();
-    },
+    ...browserNetwork,
   };
 }
 

@@ -18,8 +18,13 @@ interface AddButtonProps {
 export function AddButton({ label, onPress, isDisabled }: AddButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
-      <Icon icon={Plus} color="onAccent" size="large" />
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, isDisabled && styles.disabled]}
+    >
+      <Icon icon={Plus} color={isDisabled ? 'textMuted' : 'onAccent'} size="large" />
     </Touchable>
   );
 }
@@ -36,4 +41,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.accent,
   },
+  // Opaque, because rows scroll underneath.
+  disabled: { opacity: 1, backgroundColor: colors.divider },
 }));

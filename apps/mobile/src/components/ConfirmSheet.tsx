@@ -1,3 +1,4 @@
+import type { ConfirmationTexts } from '@ebbkey/client';
 import { useAction } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,15 +7,6 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-
-export interface ConfirmationTexts {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  /** The heading of the banner that reports a rejection of `onConfirm`. */
-  failureTitle?: string;
-}
 
 interface ConfirmSheetProps extends ConfirmationTexts {
   isOpen: boolean;

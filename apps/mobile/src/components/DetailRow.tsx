@@ -25,6 +25,6 @@ export function DetailRow({ label, value, isMonospace = false }: DetailRowProps)
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 0, maxWidth: '55%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  label: { maxWidth: '55%' },
+  value: { flex: 1, textAlign: 'right' },
 });

@@ -1,13 +1,7 @@
+import { CONFIRMATIONS, type ConfirmationTexts } from '@ebbkey/client';
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ConfirmSheet, type ConfirmationTexts } from './ConfirmSheet';
-
-const UNSAVED_CHANGES_TEXTS: ConfirmationTexts = {
-  title: 'Discard your changes?',
-  message: 'What you entered here hasn’t been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-};
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface LeaveGuardProps {
   isActive: boolean;
@@ -17,7 +11,7 @@ interface LeaveGuardProps {
 /** While `isActive`, asks before the screen closes by Back, a swipe or a navigation call. */
 export function LeaveGuard({
   isActive,
-  texts = UNSAVED_CHANGES_TEXTS,
+  texts = CONFIRMATIONS.discardChanges,
 }: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, View } from 'react-native';
@@ -16,7 +16,7 @@ export interface ScreenFrameProps {
 }
 
 export function useIsTabScreen(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
+  return useContext(TabBarLayoutContext) !== undefined;
 }
 
 /** Keeps a screen clear of the status bar, the home indicator and the keyboard. */

@@ -23,8 +23,6 @@ interface SheetProps {
  * app-switcher cover, so it must not show secret content.
  */
 export function Sheet({ isOpen, onClose, children }: SheetProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   return (
     <Modal
       visible={isOpen}
@@ -35,20 +33,33 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactNode {
       onShow={() => Keyboard.dismiss()}
       onRequestClose={onClose}
     >
-      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
-        <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        </View>
-      </View>
+      <SheetPanel onClose={onClose}>{children}</SheetPanel>
     </Modal>
   );
 }
 
+/** The backdrop and the panel, which cover their parent view. */
+export function SheetPanel({ onClose, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      aria-modal
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+      onAccessibilityEscape={onClose}
+    >
+      <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} />
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: FIXED_COLORS.backdrop },
+  backdrop: { justifyContent: 'flex-end', backgroundColor: FIXED_COLORS.backdrop },
   sheet: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -90,7 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger },
   input: {
     flex: 1,
-    minWidth: 0,
     alignSelf: 'stretch',
     padding: SPACING.md,
     color: colors.text,

@@ -3,7 +3,6 @@ import {
   type AccountRecord,
   type InMemoryServer,
 } from '@ebbkey/test/in-memory-server/index';
-import { cleanup } from '@testing-library/react-native';
 import { createTestDevice, type TestDevice } from './test-device';
 
 export interface InMemoryContext {
@@ -23,10 +22,7 @@ export function setUpInMemoryContext() {
     context.device = createTestDevice(context.server.origin);
   });
 
-  afterEach(async () => {
-    cleanup();
-    await context.server.stop();
-  });
+  afterEach(() => context.server.stop());
 
   return context;
 }

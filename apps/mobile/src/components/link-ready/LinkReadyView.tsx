@@ -1,7 +1,7 @@
+import type { ConfirmationTexts } from '@ebbkey/client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BrandTheme, SCREEN_PADDING, SPACING } from '../../theme';
-import type { ConfirmationTexts } from '../ConfirmSheet';
 import { FadeInView } from '../FadeInView';
 import { LeaveGuard } from '../LeaveGuard';
 import { Logo } from '../Logo';

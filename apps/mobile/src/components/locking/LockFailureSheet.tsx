@@ -1,12 +1,13 @@
 import { getSecretTitle } from '@ebbkey/client';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { Sheet } from '../Sheet';
+import { SheetPanel } from '../Sheet';
 import { Text } from '../Text';
+import { useAnnouncement } from '../use-announcement';
 import { LOCK_ACTIONS, type LockFailure } from './lock-actions';
 
 interface LockFailureSheetProps {
@@ -16,7 +17,10 @@ interface LockFailureSheetProps {
   onClose: () => void;
 }
 
-/** A modal, because an owner who misses this believes that a live link is locked. */
+/**
+ * Covers the app, because an owner who misses this believes that a live link is locked. It is not a
+ * native modal, which iOS would fail to present while another sheet is open.
+ */
 export function LockFailureSheet({
   failure: { secret, action, message, isRetryable },
   isRetrying,
@@ -24,13 +28,17 @@ export function LockFailureSheet({
   onClose,
 }: LockFailureSheetProps): ReactNode {
   const title = getSecretTitle(secret);
+  const { failureTitle } = LOCK_ACTIONS[action];
+  useAnnouncement(`${failureTitle}: ${title}. ${message}`);
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Sheet isOpen onClose={onClose}>
+    <SheetPanel onClose={onClose}>
       <View style={styles.content}>
         <View style={styles.heading}>
           <Icon icon={TriangleAlert} color="danger" size="large" />
           <Text variant="title" color="danger" role="heading" style={styles.title}>
-            {LOCK_ACTIONS[action].failureTitle}
+            {failureTitle}
           </Text>
         </View>
         <Text variant="bodyStrong">
@@ -42,7 +50,7 @@ export function LockFailureSheet({
         {isRetryable && <Button label="Retry" isPending={isRetrying} onPress={onRetry} />}
         <Button label="Close" variant="secondary" onPress={onClose} />
       </View>
-    </Sheet>
+    </SheetPanel>
   );
 }
 

@@ -1,4 +1,4 @@
-import { summarizeSecret, type CreatedSecret } from '@ebbkey/client';
+import { CONFIRMATIONS, getLinkAdvice, summarizeSecret, type CreatedSecret } from '@ebbkey/client';
 import { useSession } from '@ebbkey/client/react';
 import {
   CommonActions,
@@ -6,20 +6,10 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import type { ConfirmationTexts } from '../../components/ConfirmSheet';
 import { LinkReadyView } from '../../components/link-ready/LinkReadyView';
 import type { ScreenProps } from '../../navigation/routes';
 import { EMPTY_FILTER } from '../secrets/secret-filter';
 import { SecretFormNavigator } from './SecretFormNavigator';
-
-const LINK_NOTE = 'The key is only in this link. Copy it now: it can’t be shown again.';
-
-const LEAVE_TEXTS: ConfirmationTexts = {
-  title: 'Leave without the link?',
-  message: 'It can’t be shown again, and nobody can open the secret without it.',
-  confirmLabel: 'Leave anyway',
-  cancelLabel: 'Stay',
-};
 
 /** The form, then Link ready in its place. The link exists only in this component's state. */
 export function CreateSecretScreen({ navigation, route }: ScreenProps<'CreateSecret'>): ReactNode {
@@ -41,8 +31,8 @@ export function CreateSecretScreen({ navigation, route }: ScreenProps<'CreateSec
       summary={summarizeSecret(created.secret)}
       link={created.link}
       pin={created.pin}
-      note={created.pin === null ? LINK_NOTE : `${LINK_NOTE} Send the PIN another way.`}
-      leaveTexts={LEAVE_TEXTS}
+      note={getLinkAdvice(created.secret)}
+      leaveTexts={CONFIRMATIONS.leaveLink}
       onDone={() => navigation.goBack()}
     />
   );

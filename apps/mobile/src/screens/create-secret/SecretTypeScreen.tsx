@@ -3,6 +3,7 @@ import { SECRET_TYPES, type SecretType } from '@ebbkey/shared';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { RadioRows } from '../../components/RadioRows';
+import { RequireAccount } from '../../components/RequireAccount';
 import { Screen } from '../../components/Screen';
 import { SECRET_TYPE_ICONS } from '../../components/secret-type-icons';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +23,9 @@ export function SecretTypeScreen({ navigation }: ScreenProps<'SecretType'>): Rea
         <Button label="Continue" onPress={() => navigation.navigate('CreateSecret', { type })} />
       }
     >
-      <RadioRows label="Secret type" options={TYPE_OPTIONS} value={type} onChange={setType} />
+      <RequireAccount>
+        <RadioRows label="Secret type" options={TYPE_OPTIONS} value={type} onChange={setType} />
+      </RequireAccount>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import { getSecretTitle } from '@ebbkey/client';
-import { useIsOffline, useSecret, useSession } from '@ebbkey/client/react';
-import { useState, type ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { CONFIRMATIONS, getSecretTitle } from '@ebbkey/client';
+import { useSecret, useSession } from '@ebbkey/client/react';
+import type { ReactNode } from 'react';
+import { ConfirmButton } from '../../components/ConfirmAction';
 import { Screen } from '../../components/Screen';
 import { ErrorState, LoadingState } from '../../components/StateViews';
 import { showToast } from '../../components/Toast';
@@ -16,8 +15,6 @@ export function SecretDetailScreen({ navigation, route }: ScreenProps<'SecretDet
   const { secretId } = route.params;
   const { secrets, refreshAll } = useSession();
   const { item: secret, errorMessage } = useSecret(secretId);
-  const isOffline = useIsOffline();
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
 
   async function deleteSecret(): Promise<void> {
     await secrets.deleteSecret(secretId);
@@ -46,27 +43,16 @@ export function SecretDetailScreen({ navigation, route }: ScreenProps<'SecretDet
         secret && (
           <>
             <LockButton secret={secret} />
-            <Button
+            <ConfirmButton
               label="Delete"
-              variant="dangerText"
-              isDisabled={isOffline}
-              onPress={() => setIsConfirmingDeletion(true)}
+              texts={CONFIRMATIONS.deleteSecret}
+              onConfirm={deleteSecret}
             />
           </>
         )
       }
     >
       {renderContent()}
-      <ConfirmSheet
-        isOpen={isConfirmingDeletion}
-        title="Delete this secret?"
-        message="Its link stops working for good. The access log stays under Deleted secrets for 30 days."
-        confirmLabel="Delete secret"
-        failureTitle="Not deleted"
-        isDestructive
-        onConfirm={deleteSecret}
-        onClose={() => setIsConfirmingDeletion(false)}
-      />
     </Screen>
   );
 }

@@ -8,14 +8,11 @@ import {
 import { useClockValue } from '@ebbkey/client/react';
 import type { Secret } from '@ebbkey/shared';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ClockText } from '../../components/ClockText';
-import { IconTile } from '../../components/Icon';
+import { ItemSummary } from '../../components/ItemSummary';
 import { LabelTags } from '../../components/LabelTags';
 import { SECRET_TYPE_ICONS } from '../../components/secret-type-icons';
 import { Text } from '../../components/Text';
 import { useLabels } from '../../components/use-labels';
-import { SPACING } from '../../theme';
 
 interface SecretSummaryProps {
   secret: Secret;
@@ -28,28 +25,21 @@ export function SecretSummary({ secret, pendingLabel }: SecretSummaryProps): Rea
   const { openCount, maxOpens } = secret;
   const labels = useLabels(secret.labelIds);
   const state = useClockValue((nowMs) => getSecretState(secret, nowMs));
-  const stateText = SECRET_STATE_TEXTS[state];
   const color = isDestroyed(state) ? 'textMuted' : 'text';
 
   return (
     <>
-      <IconTile icon={SECRET_TYPE_ICONS[secret.type]} color={color} />
-      <View style={styles.text}>
-        <Text variant="bodyStrong" color={color} numberOfLines={1}>
-          {getSecretTitle(secret)}
-        </Text>
-        <View style={styles.status}>
-          <Text variant="captionStrong" color={pendingLabel ? 'textMuted' : stateText.color}>
-            {pendingLabel ?? stateText.name}
-          </Text>
-          <ClockText
-            variant="caption"
-            color="textMuted"
-            formatText={(nowMs) => describeSecretTiming(secret, nowMs)}
-          />
-        </View>
+      <ItemSummary
+        icon={SECRET_TYPE_ICONS[secret.type]}
+        title={getSecretTitle(secret)}
+        color={color}
+        status={
+          pendingLabel ? { name: pendingLabel, color: 'textMuted' } : SECRET_STATE_TEXTS[state]
+        }
+        formatTiming={(nowMs) => describeSecretTiming(secret, nowMs)}
+      >
         <LabelTags labels={labels} />
-      </View>
+      </ItemSummary>
       <Text
         variant="monoCaption"
         color={color}
@@ -60,8 +50,3 @@ export function SecretSummary({ secret, pendingLabel }: SecretSummaryProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-  status: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-});

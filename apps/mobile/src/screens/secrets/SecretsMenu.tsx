@@ -1,5 +1,5 @@
+import { CONFIRMATIONS, describeLockedCount } from '@ebbkey/client';
 import { useIsOffline, useSession } from '@ebbkey/client/react';
-import { formatCount } from '@ebbkey/shared';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
@@ -32,12 +32,7 @@ export function SecretsMenu(): ReactNode {
 
   async function lockAllSecrets(): Promise<void> {
     const lockedCount = await secrets.lockAllSecrets();
-    showToast({
-      title:
-        lockedCount === 0
-          ? 'No active secrets to lock'
-          : `Locked ${formatCount(lockedCount, 'secret')}`,
-    });
+    showToast({ title: describeLockedCount(lockedCount) });
   }
 
   const menu = (
@@ -65,12 +60,9 @@ export function SecretsMenu(): ReactNode {
     <>
       <IconButton icon={EllipsisVertical} label="More options" onPress={openMenu} />
       <ConfirmSheet
+        {...CONFIRMATIONS.lockAllSecrets}
         isOpen={isOpen}
         menu={isConfirming ? undefined : menu}
-        title="Lock all secrets?"
-        message="Every active link stops working at once, including any that the filter hides. You can unlock them one by one."
-        confirmLabel="Lock all"
-        failureTitle="Not locked: your links may still be opened"
         onConfirm={lockAllSecrets}
         onClose={() => setIsOpen(false)}
       />

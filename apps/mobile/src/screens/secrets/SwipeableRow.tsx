@@ -1,6 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { useRowStyles } from '../../components/Row';

@@ -1,4 +1,4 @@
-import { generatePassword } from '@ebbkey/client';
+import { generatePassword, insertPassword } from '@ebbkey/client';
 import { useState, type ReactNode } from 'react';
 import { SecretField } from '../../../components/SecretField';
 import { useServices } from '../../../services-context';
@@ -29,12 +29,4 @@ export function TextContent(): ReactNode {
       />
     </ContentFrame>
   );
-}
-
-/** Replaces the previously generated password, and never anything that the user typed. */
-function insertPassword(text: string, password: string, lastPassword: string | null): string {
-  if (lastPassword !== null && text.includes(lastPassword)) {
-    return text.replace(lastPassword, () => password);
-  }
-  return /\S$/.test(text) ? `${text}\n${password}` : text + password;
 }

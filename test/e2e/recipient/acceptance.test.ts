@@ -1,5 +1,5 @@
 import { encodeBase64Url } from '@ebbkey/crypto';
-import pg from 'pg';
+import { dumpDatabase } from '../../support/database';
 import {
   createSecret,
   DEFAULT_CONTENT,
@@ -110,24 +110,3 @@ test('acceptance check 8: no record, request or log holds the key, the PIN or th
   ];
   expect(forbiddenTexts.filter((text) => serverText.includes(text))).toEqual([]);
 });
-
-/** Returns every row of every table as text, with `bytea` values in hexadecimal. */
-async function dumpDatabase(databaseUrl: string): Promise<string> {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  try {
-    const tables = await client.query(
-      `SELECT tablename FROM pg_tables WHERE schemaname = 'public'`,
-    );
-    let text = '';
-    for (const { tablename } of tables.rows) {
-      const { rows } = await client.query(
-        `SELECT t::text FROM ${pg.escapeIdentifier(tablename)} t`,
-      );
-      text += JSON.stringify(rows);
-    }
-    return text;
-  } finally {
-    await client.end();
-  }
-}

@@ -2,7 +2,7 @@ import type { VNode } from 'preact';
 
 export const ERROR_MESSAGE_ID = 'error';
 
-/** The one error of a form. Its fields refer to it by {@link ERROR_MESSAGE_ID}. */
+/** The one error of a screen. A field can refer to it by {@link ERROR_MESSAGE_ID}. */
 export function ErrorMessage({ message }: { message: string | undefined }): VNode | null {
   if (message === undefined) return null;
   return (

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'preact/hooks';
 
 export type CopyStatus = 'idle' | 'copied' | 'failed';
 
-const CONFIRMATION_DURATION_MS = 2_500;
+const CONFIRMATION_DURATION_MS = 4_000;
 
 /** Reports `copied` only after the clipboard has accepted `text`. */
 export function useClipboard(text: string, onCopied: () => void): [CopyStatus, () => void] {

@@ -1,6 +1,6 @@
 import type { Policy, Role } from '@ebbkey/shared';
 import { addMember } from '../src/db/members';
-import { getBody } from './api-client';
+import { getBody, type ApiClient } from './api-client';
 import { createSoftwareAuthenticator } from './software-authenticator';
 import type { TestApi, TestUser } from './test-api';
 
@@ -55,14 +55,14 @@ export async function createMember(
   return member;
 }
 
-export async function startKeyRegistration(api: TestApi, user: TestUser, overrides: object = {}) {
+export async function startKeyRegistration(api: ApiClient, user: TestUser, overrides: object = {}) {
   const request = { name: 'Desk key', ...overrides };
   const { registrationToken } = await createResource(user, '/security-keys/registrations', request);
   const options = await api.request('POST', '/key-registration/options', { registrationToken });
   return { registrationToken, options: options.body };
 }
 
-export async function registerSecurityKey(api: TestApi, user: TestUser, overrides: object = {}) {
+export async function registerSecurityKey(api: ApiClient, user: TestUser, overrides: object = {}) {
   const authenticator = createSoftwareAuthenticator(api.origin);
   const { registrationToken, options } = await startKeyRegistration(api, user, overrides);
   const { body } = await api.request('POST', '/key-registration/complete', {

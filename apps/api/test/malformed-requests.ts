@@ -11,7 +11,9 @@ const JSON_HEADERS = { 'content-type': 'application/json' };
 const MULTIPART_TYPE = 'multipart/form-data; boundary=BOUNDARY';
 
 const textArbitrary = fc.oneof(
-  fc.constantFrom('', ' ', '\0', 'a\0b', '\ud800', '%', '\\', "'", '{"}', '\r\n', '__proto__'),
+  // PostgreSQL rejects NUL in text, so this is the likeliest value to pass a schema and then fail.
+  { arbitrary: fc.constant('a\0b'), weight: 2 },
+  fc.constantFrom('', ' ', '\ud800', '%', '\\', "'", '{"}', '\r\n', '__proto__'),
   fc.constantFrom(
     '-1',
     '1e400',

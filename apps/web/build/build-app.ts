@@ -2,6 +2,7 @@
 import path from 'node:path';
 import react from '@vitejs/plugin-react';
 import { build, type Plugin } from 'vite';
+import { compressAssets } from './compression-plugin';
 import { provideDesignTokens } from './design-tokens-plugin';
 
 const BASE_PATH = '/app/';
@@ -16,7 +17,7 @@ await build({
   root: path.resolve(import.meta.dirname, '..'),
   configFile: false,
   base: BASE_PATH,
-  plugins: [react(), provideDesignTokens(BASE_PATH), renderBlockingPlugin],
+  plugins: [react(), provideDesignTokens(BASE_PATH), renderBlockingPlugin, compressAssets()],
   build: {
     // The Content Security Policy allows no data: URL.
     assetsInlineLimit: 0,

@@ -22,7 +22,7 @@
 
 .wordmark {
   margin-block: -8px 8px;
-  font-size: 3.25rem;
+  font-size: 52px;
   line-height: 1.1;
   letter-spacing: -0.035em;
 }

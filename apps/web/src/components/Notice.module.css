@@ -1,5 +1,6 @@
 .notice {
   display: flex;
+  flex-wrap: wrap;
   gap: 12px;
   padding: 12px;
   border: var(--hairline);
@@ -23,7 +24,7 @@
 
 .text {
   display: grid;
-  flex: 1;
+  flex: 1 1 min(8rem, 75%);
   align-content: start;
   gap: 2px;
   overflow-wrap: anywhere;
@@ -33,6 +34,6 @@
   display: flex;
   align-self: center;
   gap: 4px;
-  margin-block: -12px;
+  margin: -8px 0 -8px auto;
   color: var(--color-text);
 }

@@ -29,13 +29,14 @@
 
 .header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 4px;
   min-height: var(--header-height);
   padding-block: 12px;
 
   h1 {
-    flex: 1;
+    flex: 1 1 5.5em;
     min-width: 0;
   }
 }

@@ -24,6 +24,8 @@
   position: relative;
   display: flex;
   flex-direction: column;
+  /* In a short window, the toolbar scrolls away to make room for the list. */
+  overflow-y: auto;
 
   @media (width >= 68rem) {
     --gutter: 20px;

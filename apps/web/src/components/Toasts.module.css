@@ -6,6 +6,7 @@
   gap: 8px;
 
   > * {
+    align-items: center;
     box-shadow: 0 4px 24px color-mix(in srgb, black 16%, transparent);
     animation: appear var(--transition-duration) ease-out;
   }

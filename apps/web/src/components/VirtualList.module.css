@@ -1,6 +1,6 @@
 .scroller {
   display: flex;
-  flex: 1;
+  flex: 1 0 50dvh;
   flex-direction: column;
   overflow-y: auto;
   contain: strict;

@@ -46,9 +46,7 @@
     flex-direction: column;
     gap: 2px;
     padding: 10px 0 8px;
-    font-size: var(--font-size-caption);
-    text-align: center;
-    overflow-wrap: anywhere;
+    font-size: min(var(--font-size-caption), 3.75vw);
   }
 
   .badge {
@@ -117,7 +115,7 @@
 /* There is one primary action at a time, and the page's own takes precedence. */
 .navigation:has(+ main [data-subpage='true'], + main button[data-variant='primary'])
   .railHeader
-  > a {
+  > :last-child {
   border-color: var(--color-outline);
   background: none;
   color: inherit;

@@ -64,7 +64,8 @@ fieldset {
 }
 
 h1 {
-  font-size: var(--font-size-title);
+  /* With large text on a phone, the longest word of a heading still fits on a line. */
+  font-size: min(var(--font-size-title), 11vw);
   font-weight: 600;
   line-height: 1.2;
   letter-spacing: -0.015em;

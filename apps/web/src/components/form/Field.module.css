@@ -13,7 +13,12 @@
 
 .inputRow {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
+
+  > .control {
+    flex: 1 1 10rem;
+  }
 
   > button {
     min-width: 7rem;
@@ -58,9 +63,10 @@
 
 .footnote {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
-  gap: 16px;
+  gap: 8px 16px;
 
   button {
     margin-block: -8px;

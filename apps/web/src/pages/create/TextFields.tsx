@@ -1,4 +1,9 @@
-import { generatePassword, SECRET_TYPE_CHOICES, type Credentials } from '@ebbkey/client';
+import {
+  generatePassword,
+  insertPassword,
+  SECRET_TYPE_CHOICES,
+  type Credentials,
+} from '@ebbkey/client';
 import { useClient, type SecretForm } from '@ebbkey/client/react';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
@@ -11,14 +16,9 @@ export function SecretTextField({ form }: { form: SecretForm }): ReactNode {
   const { text } = form.values;
   const [generatedPassword, setGeneratedPassword] = useState<string | null>(null);
 
-  /** Replaces the previously generated password, and never anything that the user typed. */
-  function insertPassword(password: string): void {
+  function addPassword(password: string): void {
     setGeneratedPassword(password);
-    if (generatedPassword !== null && text.includes(generatedPassword)) {
-      form.updateValues({ text: text.replace(generatedPassword, () => password) });
-    } else {
-      form.updateValues({ text: /\S$/.test(text) ? `${text}\n${password}` : text + password });
-    }
+    form.updateValues({ text: insertPassword(text, password, generatedPassword) });
   }
 
   return (
@@ -26,7 +26,7 @@ export function SecretTextField({ form }: { form: SecretForm }): ReactNode {
       <TextField
         label={SECRET_TYPE_CHOICES.text.title}
         hint={ENCRYPTION_HINT}
-        action={<GeneratePasswordButton onGenerate={insertPassword} />}
+        action={<GeneratePasswordButton onGenerate={addPassword} />}
         isMultiline
         isVerbatim
         value={text}

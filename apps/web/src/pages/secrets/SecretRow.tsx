@@ -67,7 +67,8 @@ function RowLockButton({ secret, tabIndex }: SecretRowProps): ReactNode {
     try {
       const lockedSecret = await secrets.lockSecret(secret.id);
       const tone = lockedSecret.openCount === 0 ? 'success' : 'warning';
-      showToast({ tone, ...explainLockResult(lockedSecret, getNowMs()) });
+      const result = explainLockResult(lockedSecret, getNowMs());
+      showToast({ tone, title: `${result.title}: ${title}`, detail: result.detail });
     } catch (error) {
       showToast({ tone: 'danger', title: `Not locked: ${title}`, detail: getErrorMessage(error) });
     }

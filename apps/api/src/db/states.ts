@@ -25,6 +25,15 @@ export function hasCurrentState<Table extends typeof secrets | typeof envelopes>
   states: Table['$inferSelect']['state'][],
   now: Date,
 ): SQL {
-  const isExpired = sql`${state} in ${LIVE_STATES} and ${expiresAt} <= ${now}`;
-  return sql`(case when ${isExpired} then 'expired' else ${state} end) in ${states}`;
+  // Plain comparisons instead of CASE, so that the planner can estimate how many rows match.
+  const conditions = states.map((currentState) => {
+    const isStored = sql`${state} = ${currentState}`;
+    if (currentState === 'expired') {
+      return sql`${isStored} or (${state} in ${LIVE_STATES} and ${expiresAt} <= ${now})`;
+    }
+    return LIVE_STATES.includes(currentState)
+      ? sql`(${isStored} and ${expiresAt} > ${now})`
+      : isStored;
+  });
+  return sql`(${sql.join(conditions, sql` or `)})`;
 }

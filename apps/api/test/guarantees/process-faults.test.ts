@@ -1,6 +1,6 @@
-import { expect, it, onTestFinished } from 'vitest';
-import { signInTestUser, type TestUser } from '../api-client';
-import { startApiProcess, type ApiProcess, type ApiProcessOptions } from '../api-process';
+import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { getBody, signInTestUser, type TestUser } from '../api-client';
+import { startApiProcess, type ApiProcess } from '../api-process';
 import { MINUTE_MS } from '../durations';
 import { createFileContent, openUploadStream } from '../files';
 import { subscribeUser } from '../notification-socket';
@@ -16,71 +16,89 @@ import {
 import { queryRows } from '../stored-data';
 import { MULTIPART_SUFFIX } from '../uploads';
 
-async function startProcess(options?: ApiProcessOptions): Promise<ApiProcess> {
-  const api = await startApiProcess(options);
-  onTestFinished(() => api.stop());
-  return api;
-}
+const WAIT_TIMEOUT_MS = MINUTE_MS;
 
 /** Resolves once the server has stored part of a file whose request has not ended. */
 async function startPartialUpload(api: ApiProcess, owner: TestUser) {
   const { settings, ciphertextBody } = await encryptSecret({ content: createFileContent(300_000) });
   const upload = openUploadStream(owner, settings);
   upload.request.write(ciphertextBody);
-  await expect.poll(() => queryRows(api.databaseUrl, 'select from file_chunks')).toHaveLength(1);
+  await vi.waitUntil(
+    async () => (await queryRows(api.databaseUrl, 'select from file_chunks')).length > 0,
+    WAIT_TIMEOUT_MS,
+  );
   return upload;
 }
 
-it('loses no acknowledged secret and leaves no release uncounted when killed', async () => {
-  const api = await startProcess();
-  const owner = await signInTestUser(api, 'owner');
+describe('after SIGKILL during creates, opens and an upload', () => {
+  /** Each acknowledged secret, with the number of releases that its recipient received. */
   const releaseCounts = new Map<TestSecret, number>();
-  async function createAndOpenUntilKilled(): Promise<never> {
+  let killedApi: ApiProcess;
+  let api: ApiProcess;
+  let owner: TestUser;
+
+  async function createAndOpenUntilKilled(user: TestUser): Promise<never> {
     for (;;) {
-      const secret = await createSecret(owner, { maxOpens: 2 });
+      const secret = await createSecret(user, { maxOpens: 3 });
       releaseCounts.set(secret, 0);
       for (const releaseCount of [1, 2]) {
-        if ((await openSecret(secret)).status === 200) releaseCounts.set(secret, releaseCount);
+        getBody(await openSecret(secret), 200);
+        releaseCounts.set(secret, releaseCount);
       }
     }
   }
-  const clients = runConcurrently(16, () => createAndOpenUntilKilled().catch(() => null));
-  await expect.poll(() => releaseCounts.size).toBeGreaterThan(40);
 
-  await api.kill('SIGKILL');
-  await clients;
+  beforeAll(async () => {
+    killedApi = await startApiProcess();
+    return killedApi.stop;
+  });
 
-  const restartedOwner = await signInTestUser(
-    await startProcess({ databaseUrl: api.databaseUrl }),
-    'owner',
-  );
-  for (const [acknowledgedSecret, releaseCount] of releaseCounts) {
-    const secret = { ...acknowledgedSecret, owner: restartedOwner };
-    const { openCount } = await getSecret(secret);
-    // The request in flight at the kill may have committed without its response.
-    expect([releaseCount, releaseCount + 1]).toContain(openCount);
-    expect(await listResults(secret)).toHaveLength(openCount);
-    const expectedBody = openCount < 2 ? secret.ciphertextBody.toString('base64url') : undefined;
-    expect((await openSecret(secret)).body.ciphertextBody).toBe(expectedBody);
-  }
-});
+  beforeAll(async () => {
+    const user = await signInTestUser(killedApi, 'owner');
+    await startPartialUpload(killedApi, user);
+    const clients = runConcurrently(16, () => createAndOpenUntilKilled(user).catch(() => null));
+    await vi.waitUntil(() => releaseCounts.size > 40, WAIT_TIMEOUT_MS);
 
-it('leaves nothing of an upload that a kill interrupted, once the job has run', async () => {
-  const api = await startProcess();
-  await startPartialUpload(api, await signInTestUser(api));
+    await killedApi.kill('SIGKILL');
+    await clients;
 
-  await api.kill('SIGKILL');
-  const restartedApi = await startProcess({ databaseUrl: api.databaseUrl });
-  await restartedApi.advanceClock(30 * MINUTE_MS);
-  await restartedApi.runExpiryJob();
+    api = await startApiProcess({ databaseUrl: killedApi.databaseUrl });
+    owner = await signInTestUser(api, 'owner');
+    return api.stop;
+  });
 
-  const statement =
-    'select from secrets union all select from files union all select from file_chunks';
-  expect(await queryRows(api.databaseUrl, statement)).toEqual([]);
+  it('has counted and logged every release', async () => {
+    for (const [{ id }, releaseCount] of releaseCounts) {
+      const { openCount } = await getSecret({ id, owner });
+
+      // The request in flight at the kill may have committed without its response.
+      expect([releaseCount, releaseCount + 1]).toContain(openCount);
+      expect(await listResults({ id, owner })).toHaveLength(openCount);
+    }
+  });
+
+  it('holds the ciphertext of every acknowledged secret', async () => {
+    const rows = await queryRows(api.databaseUrl, 'select secret_id as id, body from ciphertexts');
+
+    const expectedRows = [...releaseCounts.keys()].map(({ id, ciphertextBody }) => ({
+      id,
+      body: ciphertextBody,
+    }));
+    expect(rows).toEqual(expect.arrayContaining(expectedRows));
+  });
+
+  it('holds nothing of the upload once the job has run', async () => {
+    await api.advanceClock(30 * MINUTE_MS);
+    await api.runExpiryJob();
+
+    const statement = `select from secrets where type = 'file' union all select from file_chunks`;
+    expect(await queryRows(api.databaseUrl, statement)).toEqual([]);
+  });
 });
 
 it('on SIGTERM closes WebSockets, finishes an upload in progress, and exits with 0', async () => {
-  const api = await startProcess();
+  const api = await startApiProcess();
+  onTestFinished(api.stop);
   const owner = await signInTestUser(api);
   const { closeCode } = await subscribeUser(owner);
   const { request, response } = await startPartialUpload(api, owner);

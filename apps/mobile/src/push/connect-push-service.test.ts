@@ -35,13 +35,12 @@ describe('connectPushService', () => {
     expect(push.unregister).toHaveBeenCalledTimes(1);
   });
 
-  it('reports only the submitted envelopes of a list, once each', async () => {
+  it('reports only submitted envelopes', async () => {
     const { session, push } = await connectSignedInClient();
     insertEnvelope(context.account, { state: 'open' });
     const { id } = insertEnvelope(context.account, { state: 'submitted' });
 
-    await session.envelopes.refreshList();
-    await session.envelopes.refreshList();
+    await session.refreshAll();
 
     expect(push.onEnvelopeUsed.mock.calls).toEqual([[id]]);
   });
@@ -50,7 +49,7 @@ describe('connectPushService', () => {
     const { session, push } = await connectSignedInClient();
     const { id } = insertEnvelope(context.account);
     const stopLiveUpdates = startLiveUpdates(context.device.platform, session);
-    await session.envelopes.refreshList();
+    await session.refreshAll();
 
     recordSubmission(context.account, id);
 
@@ -59,12 +58,12 @@ describe('connectPushService', () => {
     );
   });
 
-  it('reports an updated envelope that the list filter hides', async () => {
+  it('reports a submitted envelope that the list filter hides', async () => {
     const { session, push } = await connectSignedInClient();
     const { id } = insertEnvelope(context.account, { state: 'submitted' });
     await session.envelopes.updateFilter({ state: 'approved' });
 
-    await session.envelopes.refreshItem(id);
+    await session.refreshAll();
 
     expect(push.onEnvelopeUsed.mock.calls).toEqual([[id]]);
   });
@@ -74,7 +73,7 @@ describe('connectPushService', () => {
     insertEnvelope(context.account, { state: 'submitted' });
 
     disconnect();
-    await session.envelopes.refreshList();
+    await session.refreshAll();
 
     expect(push.onEnvelopeUsed).not.toHaveBeenCalled();
   });

@@ -1,9 +1,8 @@
-import type { Client, Session, Unsubscribe } from '@ebbkey/client';
-import type { Envelope } from '@ebbkey/shared';
+import type { Client, Unsubscribe } from '@ebbkey/client';
 import type { PushService } from '../services';
 import { watchSession } from '../watch-session';
 
-/** Registers `push` while signed in, and reports each response that the live updates bring. */
+/** Registers `push` while signed in, and reports every pending response. */
 export function connectPushService(client: Client, push: PushService): Unsubscribe {
   let stopWatchingEnvelopes: Unsubscribe | undefined;
 
@@ -14,8 +13,8 @@ export function connectPushService(client: Client, push: PushService): Unsubscri
       return;
     }
     push.register(session.account.store.getState().user.id).catch(logPushError);
-    stopWatchingEnvelopes = watchSubmittedEnvelopes(session, (envelopeId) => {
-      push.onEnvelopeUsed(envelopeId).catch(logPushError);
+    stopWatchingEnvelopes = session.envelopes.pending.store.subscribe(({ items }) => {
+      for (const { id } of items) push.onEnvelopeUsed(id).catch(logPushError);
     });
   });
 
@@ -23,26 +22,6 @@ export function connectPushService(client: Client, push: PushService): Unsubscri
     stopWatchingSession();
     stopWatchingEnvelopes?.();
   };
-}
-
-function watchSubmittedEnvelopes(
-  { envelopes }: Session,
-  listener: (envelopeId: string) => void,
-): Unsubscribe {
-  const reportedIds = new Set<string>();
-
-  function reportIfSubmitted(envelope: Envelope | null): void {
-    if (envelope?.state !== 'submitted' || reportedIds.has(envelope.id)) return;
-    reportedIds.add(envelope.id);
-    listener(envelope.id);
-  }
-
-  // The list holds what a refresh finds; itemStore also holds updates that the list's filter hides.
-  const subscriptions = [
-    envelopes.store.subscribe(({ items }) => items.forEach(reportIfSubmitted)),
-    envelopes.itemStore.subscribe((itemsById) => itemsById.forEach(reportIfSubmitted)),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
 /** The Envelopes tab lists every pending response, so a failed notification is only logged. */

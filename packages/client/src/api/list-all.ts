@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE, type Page } from '@ebbkey/shared';
+import { MAX_PAGE_SIZE, type Envelope, type Page } from '@ebbkey/shared';
 import type { SendRequest } from './http';
 
 /** Follows `nextCursor` to the end of a list. */
@@ -16,4 +16,8 @@ export async function listAllItems<Item>(
     cursor = page.nextCursor;
   } while (cursor !== null);
   return items;
+}
+
+export function listPendingEnvelopes(sendRequest: SendRequest): Promise<Envelope[]> {
+  return listAllItems(sendRequest, '/envelopes', { state: 'submitted' });
 }

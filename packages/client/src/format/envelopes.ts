@@ -41,7 +41,7 @@ export function describeEnvelopeTiming(envelope: Envelope, nowMs: number): strin
 }
 
 export function describeMissingKey({ deviceName }: Envelope): string {
-  return `This device doesn’t have the key. Only the device that created the envelope (${deviceName}) can open its response.`;
+  return `Only the device that created the envelope (${deviceName}) can open its response.`;
 }
 
 /** For an approved envelope: "2 opens left", or why the response cannot be viewed. */

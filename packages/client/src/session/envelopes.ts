@@ -14,6 +14,7 @@ import {
   type Page,
 } from '@ebbkey/shared';
 import { createAccessTransport } from '../api/access-transport';
+import { listPendingEnvelopes } from '../api/list-all';
 import { needsPrivateKey } from '../envelope-state';
 import { describeMissingKey } from '../format/envelopes';
 import { toEnvelopeSettings, type EnvelopeFormValues } from '../forms/envelope-form';
@@ -25,6 +26,7 @@ import {
   type OpenedSecret,
 } from '../open';
 import { createCollection, type Collection } from '../stores/collection';
+import { createCompleteList, type PagedList } from '../stores/paged-list';
 import type { SessionContext } from './context';
 import type { EnvelopeKeyStore } from './envelope-keys';
 
@@ -34,6 +36,8 @@ export interface CreatedEnvelope {
 }
 
 export interface EnvelopesService extends Collection<Envelope, EnvelopeFilter> {
+  /** The envelopes that await approval, whatever the filter. */
+  pending: PagedList<Envelope>;
   /** `values` must have passed `validateEnvelopeForm`. A retry with the same object is idempotent. */
   createEnvelope: (values: EnvelopeFormValues) => Promise<CreatedEnvelope>;
   /** Resolves with `null` if this device does not hold the envelope's key pair. */
@@ -65,6 +69,8 @@ export function createEnvelopesService(
     matchesFilter: (envelope, { state }) => state === undefined || state === envelope.state,
     cacheEntry: context.cache.createEntry('envelopes', envelopeSchema.array()),
   });
+  const pending = createCompleteList(() => listPendingEnvelopes(sendRequest));
+  collection.itemStore.subscribe(() => void pending.refreshList());
 
   async function deleteUnneededKeyPair(envelope: Envelope): Promise<void> {
     if (!needsPrivateKey(envelope)) await keyStore.deleteKeyPair(envelope.id);
@@ -124,6 +130,7 @@ export function createEnvelopesService(
 
   return {
     ...collection,
+    pending,
     createEnvelope,
     openResponse,
     getEnvelopeLink: async (id) => {

@@ -2,7 +2,7 @@ import type { Invitation, InvitationPreview, Member, Policy, Role } from '@ebbke
 import type { SendRequest } from '../api/http';
 import { listAllItems } from '../api/list-all';
 import { UserFacingError } from '../open';
-import { createPagedList, type PagedList } from '../stores/paged-list';
+import { createCompleteList, type PagedList } from '../stores/paged-list';
 import type { SendAccountChange } from './account';
 
 export interface OrganisationService {
@@ -26,8 +26,12 @@ export function createOrganisationService(
   sendAccountChange: SendAccountChange,
   userId: string,
 ): OrganisationService {
-  const members = createCompleteList<Member>(sendRequest, '/organisation/members');
-  const invitations = createCompleteList<Invitation>(sendRequest, '/organisation/invitations');
+  const members = createCompleteList(() =>
+    listAllItems<Member>(sendRequest, '/organisation/members'),
+  );
+  const invitations = createCompleteList(() =>
+    listAllItems<Invitation>(sendRequest, '/organisation/invitations'),
+  );
 
   return {
     members,
@@ -60,16 +64,6 @@ export function createOrganisationService(
       await sendAccountChange('POST', '/invitations/accept', { body: { invitationToken } });
     },
   };
-}
-
-function createCompleteList<Item extends { id: string }>(
-  sendRequest: SendRequest,
-  path: string,
-): PagedList<Item> {
-  return createPagedList(async () => ({
-    items: await listAllItems<Item>(sendRequest, path),
-    nextCursor: null,
-  }));
 }
 
 function parseInvitationToken(invitationText: string): string {

@@ -72,7 +72,12 @@ export async function createSession(
 
   async function refreshAll(): Promise<void> {
     refreshCountStore.setState((refreshCount) => refreshCount + 1);
-    await Promise.all([secrets.refreshList(), envelopes.refreshList(), account.refreshAccount()]);
+    await Promise.all([
+      secrets.refreshList(),
+      envelopes.refreshList(),
+      envelopes.pending.refreshList(),
+      account.refreshAccount(),
+    ]);
   }
 
   async function endSession(reason: SessionEndReason): Promise<void> {

@@ -1,7 +1,7 @@
-import { userSchema, type Envelope } from '@ebbkey/shared';
+import { userSchema } from '@ebbkey/shared';
 import * as z from 'zod';
 import { createRequestSender } from '../api/http';
-import { listAllItems } from '../api/list-all';
+import { listPendingEnvelopes } from '../api/list-all';
 import type { KeyValueStore } from '../platform';
 import { createJsonEntry, type JsonEntry } from '../stores/json-entry';
 
@@ -22,7 +22,6 @@ export function createSessionEntry(secureStore: KeyValueStore): JsonEntry<Stored
 export async function listPendingEnvelopeIds(secureStore: KeyValueStore): Promise<string[]> {
   const storedSession = await createSessionEntry(secureStore).read();
   if (storedSession === null) return [];
-  const sendRequest = createRequestSender(storedSession);
-  const envelopes = await listAllItems<Envelope>(sendRequest, '/envelopes', { state: 'submitted' });
+  const envelopes = await listPendingEnvelopes(createRequestSender(storedSession));
   return envelopes.map(({ id }) => id);
 }

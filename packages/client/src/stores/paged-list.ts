@@ -65,6 +65,13 @@ export function createPagedList<Item extends { id: string }>(
   return { store, refreshList, loadNextPage };
 }
 
+/** A list whose single page holds every item. */
+export function createCompleteList<Item extends { id: string }>(
+  fetchItems: () => Promise<Item[]>,
+): PagedList<Item> {
+  return createPagedList(async () => ({ items: await fetchItems(), nextCursor: null }));
+}
+
 function appendItems<Item extends { id: string }>(items: Item[], nextItems: Item[]): Item[] {
   const listedIds = new Set(items.map(({ id }) => id));
   return [...items, ...nextItems.filter(({ id }) => !listedIds.has(id))];

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // These packages ship ES modules, JSX or Flow types, which Babel must compile for Node.
 const UNCOMPILED_PACKAGES = [
   '@?react-native',
@@ -19,6 +21,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
 };

@@ -1,5 +1,5 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { hideMessage } from 'react-native-flash-message';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -12,8 +12,8 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-afterEach(() => {
+afterEach(async () => {
   // A toast that is unmounted while it slides in starts a timer that nothing clears.
   hideMessage();
-  cleanup();
+  await cleanupAsync();
 });

@@ -56,7 +56,14 @@ export async function signInTestUser(
     provider: 'google',
     identityToken,
   });
-  const { sessionToken, user } = getBody(response, 200);
+  return createTestUser(api, getBody(response, 200));
+}
+
+/** Wraps an existing session. */
+export function createTestUser(
+  api: ApiClient,
+  { sessionToken, user }: { sessionToken: string; user: Pick<TestUser, 'id' | 'email'> },
+): TestUser {
   const authorization = `Bearer ${sessionToken}`;
   return {
     api,

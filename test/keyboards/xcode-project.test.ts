@@ -31,20 +31,22 @@ describe('the project', () => {
     expect(filePaths).toContain('EbbkeyKeyboard/Info.plist');
     expect(missingPaths).toEqual([]);
   });
+
+  it.each(['Ebbkey', 'EbbkeyKeyboard'])('compiles every source file of %s', (targetName) => {
+    const expectedNames = readdirSync(path.join(IOS_DIRECTORY, targetName)).filter((name) =>
+      /\.(swift|mm)$/.test(name),
+    );
+    const sourcesPhase = findBuildPhase(getTarget(targetName), 'PBXSourcesBuildPhase');
+    const compiledNames = getObjects(sourcesPhase?.files).map(({ fileRef }) =>
+      path.basename(getObject(fileRef).path ?? ''),
+    );
+    expect(compiledNames.sort()).toEqual(expectedNames.sort());
+  });
 });
 
 describe('the keyboard target', () => {
   const appTarget = getTarget('Ebbkey');
   const keyboardTarget = getTarget('EbbkeyKeyboard');
-
-  it('compiles every Swift file in its directory', () => {
-    const expectedNames = readdirSync(path.join(IOS_DIRECTORY, 'EbbkeyKeyboard')).filter((name) =>
-      name.endsWith('.swift'),
-    );
-    const buildFiles = getObjects(findBuildPhase(keyboardTarget, 'PBXSourcesBuildPhase')?.files);
-    const compiledNames = buildFiles.map(({ fileRef }) => getObject(fileRef).path);
-    expect(compiledNames.sort()).toEqual(expectedNames.sort());
-  });
 
   it('links only KeyboardCore', () => {
     const buildFiles = getObjects(findBuildPhase(keyboardTarget, 'PBXFrameworksBuildPhase')?.files);

@@ -7,6 +7,7 @@ const UNCOMPILED_PACKAGES = [
   '@shopify/flash-list',
   'expo-checkbox',
   'lucide-react-native',
+  '@iconify-icons',
   '@noble',
   '@panva',
   '@scure',

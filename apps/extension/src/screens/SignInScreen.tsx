@@ -1,4 +1,4 @@
-import { useAction, useClient, useSessionState } from '@ebbkey/client/react';
+import { ProviderMarkImage, useAction, useClient, useSessionState } from '@ebbkey/client/react';
 import type { SignInProvider } from '@ebbkey/shared';
 import { Building2 } from 'lucide-react';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -6,7 +6,6 @@ import { Button } from '../components/Button';
 import { Field } from '../components/Field';
 import { Logo } from '../components/Logo';
 import { Notice } from '../components/Notice';
-import { ProviderMark } from '../components/ProviderMark';
 import { sendWorkerMessage, type SignInRequest } from '../messages';
 import { signInFailureItem } from '../sign-in-failure';
 
@@ -88,7 +87,7 @@ export function SignInScreen({ prompt }: { prompt: string }): ReactNode {
           {DEFAULT_INSTANCE_PROVIDERS.map(({ provider, label }) => (
             <Button
               key={provider}
-              icon={<ProviderMark provider={provider} />}
+              icon={<ProviderMarkImage provider={provider} />}
               isPending={isPending && chosenProvider === provider}
               onClick={() => signIn({ instanceAddress: defaultInstanceUrl, provider })}
             >

@@ -1,6 +1,7 @@
 export * from './context';
 export * from './data-hooks';
 export * from './form-hooks';
+export * from './provider-mark-image';
 export * from './store-hooks';
 export * from './use-action';
 export * from './use-clock-value';

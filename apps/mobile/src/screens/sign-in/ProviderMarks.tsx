@@ -1,18 +1,11 @@
-import { PROVIDER_MARKS, type MarkPath } from '@ebbkey/client';
-import Svg, { Path } from 'react-native-svg';
-import type { IconComponent } from '../../components/Icon';
+import { formatProviderMarkSvg } from '@ebbkey/client';
+import type { ReactNode } from 'react';
+import { SvgXml } from 'react-native-svg';
 
-export const GoogleMark = createMark(PROVIDER_MARKS.google);
-export const AppleMark = createMark(PROVIDER_MARKS.apple);
+export function GoogleMark({ size }: { size: number }): ReactNode {
+  return <SvgXml xml={formatProviderMarkSvg('google')} width={size} height={size} />;
+}
 
-function createMark(markPaths: MarkPath[]): IconComponent {
-  return function ProviderMark({ size, color: currentColor }) {
-    return (
-      <Svg width={size} height={size} viewBox="0 0 24 24" color={currentColor}>
-        {markPaths.map(({ path, color }) => (
-          <Path key={path} d={path} fill={color} />
-        ))}
-      </Svg>
-    );
-  };
+export function AppleMark({ size }: { size: number }): ReactNode {
+  return <SvgXml xml={formatProviderMarkSvg('apple')} width={size} height={size} />;
 }

@@ -1,5 +1,5 @@
 import { fetchSignInProviders } from '@ebbkey/client';
-import { useAction, useClient, useSessionState } from '@ebbkey/client/react';
+import { ProviderMarkImage, useAction, useClient, useSessionState } from '@ebbkey/client/react';
 import type { SignInProvider } from '@ebbkey/shared';
 import { Info, LogIn } from 'lucide-react';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
@@ -7,11 +7,10 @@ import { startSignIn } from '../../browser/sign-in';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { LoadingMessage } from '../../components/Spinner';
-import { AppleMark, GoogleMark } from './ProviderMarks';
 
 const PROVIDER_BUTTON_PROPS: Record<SignInProvider, ButtonProps> = {
-  google: { icon: GoogleMark, children: 'Continue with Google' },
-  apple: { icon: AppleMark, children: 'Continue with Apple' },
+  google: { icon: () => <ProviderMarkImage provider="google" />, children: 'Continue with Google' },
+  apple: { icon: () => <ProviderMarkImage provider="apple" />, children: 'Continue with Apple' },
   oidc: { icon: LogIn, children: 'Continue with your work account' },
 };
 

@@ -112,6 +112,20 @@ describe('the cache', () => {
   });
 });
 
+describe('a refresh', () => {
+  it('reloads every page that was loaded', async () => {
+    const { session } = await createTestDevice(server.origin, 'dev');
+    for (let index = 0; index < 300; index += 1) insertSecret(server.getAccount());
+    await session.secrets.refreshList();
+    await session.secrets.loadNextPage();
+
+    await session.secrets.lockAllSecrets();
+
+    const states = session.secrets.store.getState().items.map(({ state }) => state);
+    expect(states).toEqual(Array(250).fill('locked'));
+  });
+});
+
 describe('live updates', () => {
   async function startLiveDevice() {
     const device = await createTestDevice(server.origin, 'dev');

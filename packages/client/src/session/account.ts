@@ -16,7 +16,7 @@ import {
 import type * as z from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SendRequest } from '../api/http';
-import { listAllItems } from '../api/list-all';
+import { listAllItems } from '../api/lists';
 import { getErrorMessage } from '../open';
 import type { SessionContext } from './context';
 

@@ -11,10 +11,9 @@ import {
   type CreateEnvelopeRequest,
   type Envelope,
   type EnvelopeFilter,
-  type Page,
 } from '@ebbkey/shared';
 import { createAccessTransport } from '../api/access-transport';
-import { listPendingEnvelopes } from '../api/list-all';
+import { listItems, listPendingEnvelopes } from '../api/lists';
 import { needsPrivateKey } from '../envelope-state';
 import { describeMissingKey } from '../format/envelopes';
 import { toEnvelopeSettings, type EnvelopeFormValues } from '../forms/envelope-form';
@@ -57,7 +56,7 @@ export function createEnvelopesService(
   const unconfirmedKeyPairs = new WeakMap<EnvelopeFormValues, EnvelopeKeyPair>();
   const collection = createCollection<Envelope, EnvelopeFilter>({
     fetchPage: async (query) => {
-      const page = await sendRequest<Page<Envelope>>('GET', '/envelopes', { query });
+      const page = await listItems<Envelope>(sendRequest, '/envelopes', query);
       await Promise.all(page.items.map(deleteUnneededKeyPair));
       return page;
     },

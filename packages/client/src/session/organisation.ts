@@ -1,6 +1,6 @@
 import type { Invitation, InvitationPreview, Member, Policy, Role } from '@ebbkey/shared';
 import type { SendRequest } from '../api/http';
-import { listAllItems } from '../api/list-all';
+import { listAllItems } from '../api/lists';
 import { UserFacingError } from '../open';
 import { createCompleteList, type PagedList } from '../stores/paged-list';
 import type { SendAccountChange } from './account';

@@ -13,6 +13,7 @@ import {
   type UpdateSecretRequest,
 } from '@ebbkey/shared';
 import type { TransferOptions } from '../api/http';
+import { listItems } from '../api/lists';
 import { uploadSecret, type SecretUpload } from '../api/upload';
 import { describeLateLock } from '../format/secrets';
 import type { SecretFormValues } from '../forms/secret-form';
@@ -72,9 +73,7 @@ export function createSecretsService(
   async function fetchPage(query: SecretFilter & PageQuery): Promise<Page<Secret>> {
     const search = parseSearch(query.search);
     if (search.kind === 'title') {
-      return sendRequest('GET', '/secrets', {
-        query: { ...query, search: search.text || undefined },
-      });
+      return listItems(sendRequest, '/secrets', { ...query, search: search.text || undefined });
     }
     const secret = search.id === null ? null : await fetchSecret(search.id).catch(ignoreNotFound);
     const isMatch = secret !== null && matchesSecretFilter(secret, query, getNowMs());
@@ -133,9 +132,9 @@ export function createSecretsService(
     },
     createAccessLog: (id) =>
       createPagedList((query) =>
-        sendRequest('GET', `/secrets/${encodeURIComponent(id)}/events`, { query }),
+        listItems(sendRequest, `/secrets/${encodeURIComponent(id)}/events`, query),
       ),
     createDeletedSecretList: () =>
-      createPagedList((query) => sendRequest('GET', '/deleted-secrets', { query })),
+      createPagedList((query) => listItems(sendRequest, '/deleted-secrets', query)),
   };
 }

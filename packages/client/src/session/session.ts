@@ -1,7 +1,7 @@
 import type { Envelope, RevokeSessionsResponse } from '@ebbkey/shared';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createRequestSender } from '../api/http';
-import { listAllItems } from '../api/list-all';
+import { listAllItems } from '../api/lists';
 import type { ClientPlatform } from '../platform';
 import { createAccountCache } from '../stores/account-cache';
 import { createConnectionStore, type ConnectionStore } from '../stores/connection';

@@ -1,7 +1,7 @@
 import { userSchema } from '@ebbkey/shared';
 import * as z from 'zod';
 import { createRequestSender } from '../api/http';
-import { listPendingEnvelopes } from '../api/list-all';
+import { listPendingEnvelopes } from '../api/lists';
 import type { KeyValueStore } from '../platform';
 import { createJsonEntry, type JsonEntry } from '../stores/json-entry';
 

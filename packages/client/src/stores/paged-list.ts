@@ -3,6 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorMessage } from '../open';
 
 const FIRST_PAGE_SIZE = 50;
+/** A refresh reloads the rows that the user has scrolled through, within the server's rate limit. */
+const MAX_REFRESH_SIZE = 10 * MAX_PAGE_SIZE;
 
 export interface ListState<Item> extends Page<Item> {
   /** `loading` covers the first page, during which `items` may still hold cached rows. */
@@ -48,7 +50,7 @@ export function createPagedList<Item extends { id: string }>(
   /** Leaves `status` as it is, so that a background refresh does not replace an empty state. */
   function refreshList(): Promise<void> {
     const loadedCount = store.getState().items.length;
-    const limit = Math.min(Math.max(loadedCount, FIRST_PAGE_SIZE), MAX_PAGE_SIZE);
+    const limit = Math.min(Math.max(loadedCount, FIRST_PAGE_SIZE), MAX_REFRESH_SIZE);
     latestRefresh = loadPage({ limit });
     return latestRefresh;
   }

@@ -3,7 +3,7 @@ import { openSecret, type Proofs, type TestSecret } from './secrets';
 import type { TestApi } from './test-api';
 
 /** Returns the codes sent to the secret's `emailCheck` address, oldest first. */
-export function listSentCodes(api: TestApi, { secret }: TestSecret): string[] {
+export function listSentCodes(api: Pick<TestApi, 'mail'>, { secret }: TestSecret): string[] {
   return api.mail
     .getMessages()
     .filter((message) => message.to === secret.emailCheck)
@@ -12,7 +12,7 @@ export function listSentCodes(api: TestApi, { secret }: TestSecret): string[] {
 
 /** Opens the secret as far as the email check, and returns the newest code sent. */
 export async function requestCode(
-  api: TestApi,
+  api: Pick<TestApi, 'mail'>,
   secret: TestSecret,
   proofs?: Proofs,
 ): Promise<string> {

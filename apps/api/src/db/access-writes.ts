@@ -3,7 +3,7 @@ import type { ClientAddress } from '../http/client-address';
 import type { EmailCodeRow, RecipientTokenRow } from './access-snapshot';
 import { deleteCiphertexts } from './ciphertexts';
 import { definePreparedQuery, runTransaction, type Database, type Queryable } from './database';
-import { notifySecretChange } from './notifications';
+import { queueSecretChange } from './notification-queue';
 import { emailCodes, recipientTokens, type RecordedResult } from './schema/access';
 import { secrets } from './schema/secrets';
 import { nextVersion } from './secret-locks';
@@ -41,7 +41,6 @@ const getWriteStatement = definePreparedQuery((database) => {
       .returning({
         id: secrets.id,
         ownerId: secrets.ownerId,
-        envelopeId: secrets.envelopeId,
         state: secrets.state,
         version: secrets.version,
       }),
@@ -50,8 +49,7 @@ const getWriteStatement = definePreparedQuery((database) => {
     insert into access_events (owner_id, secret_id, secret_version, at, ip, network, result)
     select owner_id, id, version, ${placeholder('now')}, ${placeholder('ip')},
       ${placeholder('network')}, ${placeholder('result')}
-    from secret, ${notifySecretChange(secret)}
-    where ${placeholder('result')}::text is not null`);
+    from secret where ${placeholder('result')}::text is not null`);
   const destruction = database
     .$with('destruction', {})
     .as(deleteCiphertexts('secretId', sql`(select id from secret where state = 'exhausted')`));
@@ -66,7 +64,7 @@ const getWriteStatement = definePreparedQuery((database) => {
  * Atomically updates the secret, records the event and, on the last open, destroys the ciphertext.
  * Stores nothing and returns `false` if the secret has changed since `secret` was read.
  */
-export function commitAccessWrite(
+export async function commitAccessWrite(
   database: Database,
   { secret, address, now }: { secret: SecretRow; address: ClientAddress; now: Date },
   write: AccessWrite,
@@ -88,9 +86,12 @@ export function commitAccessWrite(
     return true;
   }
 
-  return proofChanges.length === 0
+  const isSingleStatement = proofChanges.length === 0;
+  const isCommitted = await (isSingleStatement
     ? executeWrite(database)
-    : runTransaction(database, executeWrite);
+    : runTransaction(database, executeWrite));
+  if (isCommitted && write.result !== undefined) queueSecretChange(database, secret);
+  return isCommitted;
 }
 
 /** Removes a code that could not be sent, so that it is neither accepted nor counted as sent. */

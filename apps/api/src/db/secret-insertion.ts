@@ -1,9 +1,9 @@
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { generateId } from '../tokens';
 import type { ReceivedBody } from './ciphertexts';
-import { definePreparedQuery, runTransaction, type Database } from './database';
+import { definePreparedQuery, runTransaction, type Database, type Queryable } from './database';
 import { attachFile } from './files';
-import { notifySecretChange } from './notifications';
+import { queueSecretChange } from './notification-queue';
 import { secrets } from './schema/secrets';
 import type { SecretRow } from './secrets';
 
@@ -49,7 +49,7 @@ const getInsertStatement = definePreparedQuery((database) => {
     insert into ciphertexts (id, secret_id, header, body, size_bytes, pin_salt, pin_hash)
     select ${placeholder('ciphertextId')}, id, ${placeholder('header')}, ${placeholder('body')},
       size_bytes, ${placeholder('pinSalt')}, ${placeholder('pinHash')}
-    from secret, ${notifySecretChange(secret)}`);
+    from secret`);
   return database.with(secret, ciphertext).select().from(secret).prepare('insert_secret');
 });
 
@@ -59,13 +59,17 @@ export async function insertSecret(
   newSecret: NewSecret,
 ): Promise<SecretRow | null> {
   const values = { ...newSecret, ciphertextId: generateId() };
-  if (values.fileId === null) {
-    const [row = null] = await getInsertStatement(database).execute(values);
+
+  async function executeInsert(queryable: Queryable): Promise<SecretRow | null> {
+    const [row = null] = await getInsertStatement(queryable).execute(values);
+    if (row !== null && values.fileId !== null) await attachFile(queryable, values);
     return row;
   }
-  return runTransaction(database, async (transaction) => {
-    const [row = null] = await getInsertStatement(transaction).execute(values);
-    if (row !== null) await attachFile(transaction, values);
-    return row;
-  });
+
+  const isSingleStatement = values.fileId === null;
+  const row = await (isSingleStatement
+    ? executeInsert(database)
+    : runTransaction(database, executeInsert));
+  if (row !== null) queueSecretChange(database, row);
+  return row;
 }

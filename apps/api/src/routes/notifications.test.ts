@@ -10,6 +10,7 @@ import {
   setSecretState,
   type TestSecret,
 } from '../../test/secrets';
+import { runConcurrently } from '../../test/repetition';
 import { useOnlyUser } from '../../test/stored-data';
 import { useTestApi } from '../../test/test-api';
 import { generateToken } from '../tokens';
@@ -30,6 +31,7 @@ describe('messages', () => {
     const { notifications } = await subscribeUser(owner);
 
     const secret = await createSecret(owner, { pin: '4821' });
+    await expect.poll(() => notifications).toHaveLength(2);
     await changeSecret(secret);
 
     const change = { type: 'secret', id: secret.id };
@@ -48,6 +50,7 @@ describe('messages', () => {
   ])('sends one refresh when %s changes several secrets', async (_description, changeSecrets) => {
     const { notifications } = await subscribeUser(owner);
     await Promise.all([createSecret(owner), createSecret(owner)]);
+    await expect.poll(() => notifications).toHaveLength(3);
 
     await changeSecrets();
     await createSecret(owner);
@@ -55,6 +58,15 @@ describe('messages', () => {
     await expect
       .poll(() => notifications.map(({ type }) => type))
       .toEqual(['refresh', 'secret', 'secret', 'refresh', 'secret']);
+  });
+
+  it('reports every one of many simultaneous creations', async () => {
+    const { notifications } = await subscribeUser(owner);
+
+    const secrets = await runConcurrently(20, () => createSecret(owner));
+
+    const changes = secrets.map(({ id }) => ({ type: 'secret', id }));
+    await expect.poll(() => notifications).toEqual(expect.arrayContaining(changes));
   });
 
   it('reports an envelope’s creation and its submission', async () => {

@@ -140,6 +140,7 @@ it('notifies an owner of an open that the other process handled', async () => {
   const user = await signInTestUser(firstApi);
   const { notifications } = await subscribeUser(user, secondApi.origin);
   const secret = await createSecret(user);
+  await expect.poll(() => notifications).toHaveLength(2);
 
   await openSecret(secret);
 

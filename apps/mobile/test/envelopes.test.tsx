@@ -1,0 +1,252 @@
+// The phone's screens against the real API. Acceptance check 9 submits in Chromium.
+import { randomUUID } from 'node:crypto';
+import { generateRandomBytes, type SecretContent } from '@ebbkey/crypto';
+import { parseLink } from '@ebbkey/shared';
+import { startApiProcess, type ApiProcess } from '@ebbkey/test/support/api-process';
+import { getChromiumLaunchOptions } from '@ebbkey/test/support/chromium';
+import {
+  createEnvelope,
+  getBody,
+  signInTestUser,
+  submitResponse,
+  type TestUser,
+} from '@ebbkey/test/support/secrets';
+import { screen, waitFor } from '@testing-library/react-native';
+import { chromium, type Browser, type Page } from 'playwright-core';
+import {
+  enterText,
+  findHeading,
+  getCopiedText,
+  pressButton,
+  pressRadio,
+  renderSignedInApp,
+  restartApp,
+} from './support/app';
+import { createTestDevice, type TestDevice } from './support/test-device';
+
+const NOTE = 'The router password, please';
+const PASSWORD = 't7#Lq0O-vexing';
+
+let api: ApiProcess;
+let browser: Browser;
+let user: TestUser;
+let device: TestDevice;
+
+beforeAll(async () => {
+  [api, browser] = await Promise.all([
+    startApiProcess(),
+    chromium.launch(getChromiumLaunchOptions()),
+  ]);
+});
+afterAll(() => Promise.all([browser.close(), api.stop()]));
+
+beforeEach(async () => {
+  const accountName = randomUUID();
+  user = await signInTestUser(api, accountName);
+  device = createTestDevice(api.origin, accountName);
+  await renderSignedInApp(device);
+  await pressButton(/Envelopes/);
+});
+
+async function createEnvelopeLink({ kindName = 'Password', maxOpens = '3' } = {}) {
+  await pressButton('New envelope');
+  await enterText('Note', NOTE);
+  await pressRadio(kindName);
+  await enterText('Maximum opens', maxOpens);
+  await pressButton('Create envelope');
+  await pressButton('Copy');
+  await pressButton('Done');
+  await findHeading('Envelopes');
+  return getCopiedText(device);
+}
+
+/** Each page has its own context, like a private window. */
+async function submitInBrowser(link: string) {
+  const page = await browser.newPage();
+  await page.goto(link);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: /send/i }).click();
+  await page.getByRole('heading', { name: 'Sent securely' }).waitFor();
+  await page.close();
+}
+
+async function submitContent(
+  link: string,
+  content: SecretContent = { type: 'text', text: PASSWORD },
+) {
+  const parsedLink = parseLink('envelope', link);
+  if (parsedLink.status !== 'valid') throw new Error(`link is ${parsedLink.status}: ${link}`);
+  await submitResponse({ id: parsedLink.id, publicKey: parsedLink.key, owner: user }, content);
+}
+
+async function approveResponse() {
+  await pressButton(/^Submitted/);
+  await pressButton('Approve');
+  await findHeading('Response');
+}
+
+async function fetchEnvelope() {
+  return getBody(await user.request('GET', '/envelopes'), 200).items[0];
+}
+
+describe('a password submitted in Chromium', () => {
+  beforeEach(async () => {
+    await submitInBrowser(await createEnvelopeLink());
+    await waitFor(() => expect(device.push.notifications).not.toEqual([]));
+  });
+
+  it('acceptance check 9: one notification arrives, with the id and a generic title', async () => {
+    const { id } = await fetchEnvelope();
+
+    expect(device.push.notifications).toEqual([{ id, title: expect.not.stringContaining(NOTE) }]);
+  });
+
+  it('acceptance check 9: approval shows the password', async () => {
+    await approveResponse();
+
+    expect(screen.getByText(PASSWORD)).toBeOnTheScreen();
+  });
+
+  it('acceptance check 9: after rejection the response is gone', async () => {
+    await pressButton(/^Submitted/);
+    await pressButton('Reject');
+    await pressButton('Reject response');
+
+    await waitFor(() => expect(screen.queryByText('Approve')).toBeNull());
+    const { id, state } = await fetchEnvelope();
+    expect(state).toBe('rejected');
+    expect((await user.request('POST', `/envelopes/${id}/approve`)).status).toBe(409);
+  });
+});
+
+describe('a pending response', () => {
+  beforeEach(async () => submitContent(await createEnvelopeLink()));
+
+  it('opens the envelope when its notification is tapped', async () => {
+    device.push.tapNotification((await fetchEnvelope()).id);
+
+    expect(await screen.findByText('A response is waiting')).toBeOnTheScreen();
+  });
+
+  it('can be viewed again after a restart', async () => {
+    await approveResponse();
+    restartApp(device);
+
+    await pressButton(/Envelopes/);
+    await pressButton(/^Submitted/);
+    await pressButton('View again');
+
+    expect(await screen.findByText(PASSWORD)).toBeOnTheScreen();
+  });
+});
+
+describe('an approved response', () => {
+  it('copies a masked credentials password', async () => {
+    const credentials = { username: '', password: PASSWORD, url: '', note: '' };
+    const link = await createEnvelopeLink({ kindName: 'Credentials' });
+    await submitContent(link, { type: 'credentials', credentials });
+    await approveResponse();
+
+    await pressButton('Copy Password');
+
+    expect(screen.queryByText(PASSWORD)).toBeNull();
+    expect(getCopiedText(device)).toBe(PASSWORD);
+  });
+
+  it('saves a file with its name and bytes', async () => {
+    const bytes = generateRandomBytes(crypto, 1_000);
+    const link = await createEnvelopeLink({ kindName: 'File' });
+    await submitContent(link, { type: 'file', bytes, fileName: 'lease.pdf', mimeType: '' });
+    await approveResponse();
+
+    await pressButton('Save');
+
+    expect(device.services.files.saveFile).toHaveBeenCalledWith('lease.pdf', bytes);
+  });
+
+  describe('after its last open', () => {
+    beforeEach(async () => {
+      await submitContent(await createEnvelopeLink({ maxOpens: '1' }));
+      await approveResponse();
+    });
+
+    it('asks before leaving without a copy', async () => {
+      await pressButton('Done');
+
+      expect(await findHeading('Leave without the response?')).toBeOnTheScreen();
+    });
+
+    it('has no private key left on the device', () => {
+      expect([...device.platform.secureStore.entries.keys()]).toEqual(['ebbkey.v1.session']);
+    });
+  });
+});
+
+describe('the private key', () => {
+  it('is required before Approve, and the device that holds it is named', async () => {
+    await submitResponse(await createEnvelope(user, { deviceName: 'Firefox' }));
+
+    await pressButton(/^Submitted/);
+
+    expect(await screen.findByText(/created the envelope \(Firefox\)/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
+
+  it('outlives a sign-out', async () => {
+    await submitContent(await createEnvelopeLink());
+    await pressButton(/Settings/);
+    await pressButton(/^Account/);
+    await pressButton('Sign out');
+    await pressButton('Continue with Google');
+    await pressButton(/Envelopes/);
+
+    await approveResponse();
+
+    expect(screen.getByText(PASSWORD)).toBeOnTheScreen();
+  });
+});
+
+describe('the Envelopes tab', () => {
+  it('shows a banner when notifications are refused', async () => {
+    device.push.acceptsPrompt = false;
+
+    await createEnvelopeLink();
+
+    expect(await screen.findByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  it('filters by state', async () => {
+    await createEnvelopeLink();
+
+    await pressRadio('Pending');
+
+    expect(await findHeading('No matching envelopes')).toBeOnTheScreen();
+  });
+
+  it('shares the link of an open envelope again', async () => {
+    const link = await createEnvelopeLink();
+
+    await pressButton(new RegExp(NOTE));
+    await pressButton('Share link');
+
+    expect(device.services.shareSheet.shareText).toHaveBeenCalledWith(link);
+  });
+
+  it('deletes an envelope after confirmation', async () => {
+    await createEnvelopeLink();
+
+    await pressButton(new RegExp(NOTE));
+    await pressButton('Delete');
+    await pressButton('Delete envelope');
+
+    expect(await findHeading('No envelopes yet')).toBeOnTheScreen();
+  });
+
+  it('refuses a note of 501 characters', async () => {
+    await pressButton('New envelope');
+
+    await enterText('Note', 'a'.repeat(501));
+
+    expect(await screen.findByText('The note can be up to 500 characters')).toBeOnTheScreen();
+  });
+});

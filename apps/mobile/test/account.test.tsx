@@ -125,7 +125,7 @@ describe('security keys', () => {
 
     await waitFor(() => expect(device.services.securityKeys.createCredential).toHaveBeenCalled());
     await screen.findByRole('button', { name: 'Register key', disabled: false });
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('continues in the system browser on a company instance', async () => {
@@ -179,7 +179,7 @@ describe('a user without an organisation', () => {
       await pressButton('Accept invitation');
 
       await screen.findByText('Member');
-      expect(screen.queryByText('Administration')).toBeNull();
+      expect(screen.queryByText('Administration')).not.toBeOnTheScreen();
     });
 
     it('can leave again', async () => {
@@ -228,7 +228,7 @@ describe('an admin', () => {
     await pressButton('Revoke the invitation to revoked@example.test');
     await pressButton('Revoke invitation');
 
-    await waitFor(() => expect(screen.queryByText('revoked@example.test')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('revoked@example.test')).not.toBeOnTheScreen());
   });
 
   it('changes a role', async () => {
@@ -254,7 +254,7 @@ describe('an admin', () => {
     await pressButton('Remove member');
 
     await findHeading('Members');
-    expect(screen.queryByText(member.email)).toBeNull();
+    expect(screen.queryByText(member.email)).not.toBeOnTheScreen();
   });
 
   it('saves the policy', async () => {

@@ -112,7 +112,7 @@ describe('a password submitted in Chromium', () => {
     await pressButton('Reject');
     await pressButton('Reject response');
 
-    await waitFor(() => expect(screen.queryByText('Approve')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Approve')).not.toBeOnTheScreen());
     const { id, state } = await fetchEnvelope();
     expect(state).toBe('rejected');
     expect((await user.request('POST', `/envelopes/${id}/approve`)).status).toBe(409);
@@ -149,7 +149,7 @@ describe('an approved response', () => {
 
     await pressButton('Copy Password');
 
-    expect(screen.queryByText(PASSWORD)).toBeNull();
+    expect(screen.queryByText(PASSWORD)).not.toBeOnTheScreen();
     expect(getCopiedText(device)).toBe(PASSWORD);
   });
 

@@ -187,7 +187,7 @@ describe.each([
     await openSettings(rowName);
 
     expect(await screen.findByText('Shared')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Handover/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Handover/ })).not.toBeOnTheScreen();
   });
 });
 

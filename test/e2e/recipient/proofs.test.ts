@@ -1,5 +1,5 @@
 import { clickAndDownload, computeSha256 } from '../../support/page-output';
-import { DEFAULT_CONTENT, listResults } from '../../support/secrets';
+import { createSecret, DEFAULT_CONTENT, listResults } from '../../support/secrets';
 import { expect, test } from './fixtures';
 import {
   createFileContent,
@@ -8,6 +8,7 @@ import {
   getValues,
   listEmailCodes,
   registerSecurityKey,
+  revealLink,
   revealNewSecret,
   submitDigits,
   waitForEmailCode,
@@ -75,6 +76,27 @@ test.describe('email code', () => {
 
     await expect(getValues(page)).toHaveText(DEFAULT_CONTENT.text);
     expect(await listResults(secret)).toEqual(['denied_email', 'opened']);
+  });
+
+  test('Retry after the download token has expired asks for a new code', async ({
+    page,
+    api,
+    owner,
+    stallingProxy,
+  }) => {
+    const content = createFileContent(60_000);
+    const secret = await createSecret(owner, { content, emailCheck: owner.email });
+    await revealLink(page, stallingProxy.rewriteLink(secret.link));
+    await submitDigits(page, 'Email code', await waitForEmailCode(page, api, owner.email));
+    await expect(page.getByRole('progressbar')).toBeVisible();
+    stallingProxy.dropConnections();
+    await api.advanceClock(61 * 60_000);
+
+    await getButton(page, 'Retry').click();
+    await submitDigits(page, 'Email code', await waitForEmailCode(page, api, owner.email));
+
+    await expect(getButton(page, 'Download')).toBeVisible();
+    expect(await listResults(secret)).toEqual(['opened']);
   });
 
   test('Resend sends a new code after 30 seconds', async ({ isolatedPage: page, api, owner }) => {

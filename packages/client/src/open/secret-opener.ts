@@ -55,6 +55,7 @@ export function createSecretOpener(options: SecretOpenerOptions): SecretOpener {
   const { transport, webCrypto, secretId, linkKey, onProgress } = options;
   const basePath = `/access/${secretId}`;
   let pendingDownload: Download | null = null;
+  let consumedProofs: Proofs = {};
 
   async function checkAccess(): Promise<CheckResponse> {
     const accessToken = await deriveAccessToken(webCrypto, linkKey);
@@ -72,13 +73,14 @@ export function createSecretOpener(options: SecretOpenerOptions): SecretOpener {
       }
     }
 
-    const response = await requestOpen(proofs);
+    const response = await requestOpen(omitConsumedProofs(proofs, consumedProofs));
     switch (response.status) {
       case 'proof_required':
         return response;
       case 'released':
         return decryptRelease(response, decodeBase64Url(response.ciphertextBody));
       case 'download_ready':
+        consumedProofs = proofs;
         pendingDownload = {
           downloadToken: response.downloadToken,
           body: new Uint8Array(response.sizeBytes),
@@ -130,4 +132,14 @@ export function createSecretOpener(options: SecretOpenerOptions): SecretOpener {
   }
 
   return { checkAccess, openSecret };
+}
+
+/** A `downloadToken` consumes the email code and the assertion. Resending either is a denial. */
+function omitConsumedProofs(proofs: Proofs, consumedProofs: Proofs): Proofs {
+  const { emailCode, assertion } = proofs;
+  return {
+    ...proofs,
+    emailCode: emailCode === consumedProofs.emailCode ? undefined : emailCode,
+    assertion: assertion === consumedProofs.assertion ? undefined : assertion,
+  };
 }

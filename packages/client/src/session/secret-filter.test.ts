@@ -17,6 +17,7 @@ describe('parseSearch', () => {
     `${ID}#${KEY.slice(0, 30)}`,
     `https://ebbkey.example/e/${ID}#${KEY}`,
     `https://scanner.example/?url=%2Fs%2F${ID}%23${KEY}`,
+    `https://scanner.example/?u=https-3A__ebbkey.example_s_${ID}-23${KEY}&d=1`,
   ])('never treats the key in %s as a title', (input) => {
     expect(parseSearch(input)).toEqual({ kind: 'link', id: null });
   });

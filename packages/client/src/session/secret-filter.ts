@@ -1,4 +1,4 @@
-import { parseLink, type Secret, type SecretFilter } from '@ebbkey/shared';
+import { parseLink, titleSchema, type Secret, type SecretFilter } from '@ebbkey/shared';
 import { getSecretState } from '../secret-state';
 
 /** A link key, whole or after a `#`, in text that is not a well-formed secret link. */
@@ -10,7 +10,9 @@ type Search = { kind: 'title'; text: string } | { kind: 'link'; id: string | nul
 export function parseSearch(input = ''): Search {
   const link = parseLink('secret', input);
   if (link.status !== 'invalid') return { kind: 'link', id: link.id };
-  if (LINK_KEY_PATTERN.test(input)) return { kind: 'link', id: null };
+  // Mail scanners rewrite links in many encodings, all of which are too long for a title.
+  const mayHoldKey = LINK_KEY_PATTERN.test(input) || !titleSchema.safeParse(input).success;
+  if (mayHoldKey) return { kind: 'link', id: null };
   return { kind: 'title', text: input.trim() };
 }
 

@@ -1,5 +1,5 @@
 import { createClient, fetchSignInProviders, startLiveUpdates } from '@ebbkey/client';
-import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   insertSecret,
   recordAccess,
@@ -144,6 +144,20 @@ describe('live updates', () => {
     await expect
       .poll(() => session.secrets.store.getState().items)
       .toMatchObject([{ state: 'exhausted' }]);
+  });
+
+  it('returns to the offline state after a response that outlasted the network', async () => {
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const { session, platform } = await startLiveDevice();
+    const lateRefresh = session.refreshAll();
+    platform.emitConnectivity(false);
+    await lateRefresh;
+    server.network.setOffline(true);
+
+    vi.runOnlyPendingTimers();
+
+    await expect.poll(() => session.connectionStore.getState().isOffline).toBe(true);
   });
 
   it('leaves the offline state when the network returns', async () => {

@@ -28,7 +28,9 @@ export function startLiveUpdates(platform: ClientPlatform, session: Session): Un
   }
 
   let disconnectSocket = connectSocket();
+  let hasNetwork = true;
   const unsubscribeFromConnectivity = platform.subscribeToConnectivity((isConnected) => {
+    hasNetwork = isConnected;
     if (!isConnected) {
       connectionStore.setState({ isOffline: true });
       return;
@@ -39,7 +41,8 @@ export function startLiveUpdates(platform: ClientPlatform, session: Session): Un
     void refreshAll();
   });
   const retryTimer = setInterval(() => {
-    if (connectionStore.getState().isOffline) void refreshAll();
+    // A response that was in flight when the network was lost has cleared `isOffline`.
+    if (!hasNetwork || connectionStore.getState().isOffline) void refreshAll();
   }, OFFLINE_RETRY_INTERVAL_MS);
   void refreshAll();
 

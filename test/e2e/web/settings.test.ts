@@ -14,6 +14,7 @@ import {
   getLink,
   getRadio,
   openApp,
+  startTextSecret,
 } from './web-app';
 
 test('a new template applies its settings in one click', async ({ page, owner }) => {
@@ -77,6 +78,21 @@ test('a label is deleted after confirmation', async ({ page, owner }) => {
   await answerDialog(page, 'Delete label');
 
   await expectHeading(page, 'No labels yet');
+});
+
+test('a chosen label that another device deletes does not block Retry', async ({ page, owner }) => {
+  const label = await createLabel(owner, { name: 'Work' });
+  await page.routeWebSocket('/notifications', () => undefined);
+  await startTextSecret(page, owner);
+  await expandSection(page, 'Title and labels');
+  await getCheckbox(page, 'Work').check();
+  await owner.request('DELETE', `/labels/${label.id}`);
+
+  await getButton(page, 'Create link').click();
+  await expect(getCheckbox(page, 'Work')).toBeHidden();
+  const { id } = await createLink(page, 'Retry');
+
+  expect(await getSecret({ id, owner })).toMatchObject({ labelIds: [] });
 });
 
 test('a security key that is added here opens a secret that requires it', async ({

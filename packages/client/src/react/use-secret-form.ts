@@ -7,9 +7,10 @@ import {
   type SecretFormField,
   type SecretFormValues,
 } from '../forms/secret-form';
+import type { AccountState } from '../session/account';
 import type { CreatedSecret } from '../session/secrets';
 import { useSession } from './context';
-import { usePolicy } from './store-hooks';
+import { useAccount, usePolicy } from './store-hooks';
 import { useForm, type Form } from './use-form';
 
 export interface SecretForm extends Form<SecretFormValues, SecretFormField> {
@@ -25,7 +26,8 @@ export function useSecretForm(
   initialType: SecretType,
   onCreated: (created: CreatedSecret) => void,
 ): SecretForm {
-  const { secrets, getNowMs } = useSession();
+  const { account, secrets, getNowMs } = useSession();
+  const accountState = useAccount();
   const policy = usePolicy();
   const [uploadProgress, setUploadProgress] = useState(0);
   const uploadControllerRef = useRef<AbortController | null>(null);
@@ -33,15 +35,22 @@ export function useSecretForm(
 
   const form = useForm<SecretFormValues, SecretFormField>({
     createValues: () => createSecretFormValues(initialType, policy),
-    validate: (values) => validateSecretForm(values, policy, getNowMs()),
+    validate: (values) =>
+      validateSecretForm(omitDeletedIds(values, accountState), policy, getNowMs()),
     listImmediateFields,
     onSubmit: async (values) => {
       uploadControllerRef.current = new AbortController();
       const { signal } = uploadControllerRef.current;
       setUploadProgress(0);
-      onCreated(await secrets.createSecret(values, { signal, onProgress: setUploadProgress }));
+      const options = { signal, onProgress: setUploadProgress };
+      onCreated(await secrets.createSecret(omitDeletedIds(values, accountState), options));
     },
   });
+
+  // A refusal may mean that the policy, a label or a security key has changed elsewhere.
+  useEffect(() => {
+    if (form.submitError !== null) void account.refreshAccount();
+  }, [account, form.submitError]);
 
   return {
     ...form,
@@ -49,6 +58,19 @@ export function useSecretForm(
     uploadProgress,
     cancelUpload: () => uploadControllerRef.current?.abort(),
   };
+}
+
+/** A deleted label or security key is no longer shown, so the user could not deselect it. */
+function omitDeletedIds(
+  values: SecretFormValues,
+  { labels, securityKeys }: AccountState,
+): SecretFormValues {
+  const existingIds = new Set([...labels, ...securityKeys].map(({ id }) => id));
+  const isExisting = (id: string): boolean => existingIds.has(id);
+  const { labelIds, keyIds } = values;
+  // `createSecret` recognises a retry by the identity of `values`.
+  if ([...labelIds, ...keyIds].every(isExisting)) return values;
+  return { ...values, labelIds: labelIds.filter(isExisting), keyIds: keyIds.filter(isExisting) };
 }
 
 function listImmediateFields({ type, file, maxOpensText }: SecretFormValues): SecretFormField[] {

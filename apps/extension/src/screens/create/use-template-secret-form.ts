@@ -1,11 +1,5 @@
 import { getTemplateValues, type CreatedSecret } from '@ebbkey/client';
-import {
-  useAccount,
-  usePolicy,
-  useSecretForm,
-  useSession,
-  type SecretForm,
-} from '@ebbkey/client/react';
+import { useAccount, usePolicy, useSecretForm, type SecretForm } from '@ebbkey/client/react';
 import { useEffect, useEffectEvent } from 'react';
 
 /** A text form without manual settings: they always follow the chosen template and the policy. */
@@ -13,11 +7,10 @@ export function useTemplateSecretForm(
   initialText: string,
   onCreated: (created: CreatedSecret) => void,
 ): SecretForm {
-  const { refreshAccount } = useSession().account;
   const { templates } = useAccount();
   const policy = usePolicy();
   const form = useSecretForm('text', onCreated);
-  const { values, updateValues, submitError } = form;
+  const { values, updateValues } = form;
 
   useEffect(() => updateValues({ text: initialText }), [updateValues, initialText]);
 
@@ -27,11 +20,6 @@ export function useTemplateSecretForm(
   const settingsJson = JSON.stringify(getTemplateValues(template, policy));
   const applySettings = useEffectEvent(() => form.applyTemplate(template));
   useEffect(() => applySettings(), [settingsJson]);
-
-  // A refusal may mean that an admin has changed the policy.
-  useEffect(() => {
-    if (submitError !== null) void refreshAccount();
-  }, [refreshAccount, submitError]);
 
   return form;
 }

@@ -32,6 +32,16 @@ test('credentials arrive with each field', async ({ page, recipientPage }) => {
   await expect(getValues(recipientPage)).toHaveText(Object.values(CREDENTIALS));
 });
 
+test('a password keeps pasted line breaks, and Enter adds none', async ({ page }) => {
+  const privateKey = 'first line\nsecond line';
+  await getRadio(page, 'Credentials').check();
+
+  await getField(page, 'Password').fill(privateKey);
+  await page.keyboard.press('Enter');
+
+  await expect(getField(page, 'Password')).toHaveValue(privateKey);
+});
+
 test('key–value rows keep their order and duplicate keys, without a removed row', async ({
   page,
   recipientPage,

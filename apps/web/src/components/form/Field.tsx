@@ -1,5 +1,5 @@
 import { SECRET_INPUT_DOM_PROPS } from '@ebbkey/client/react';
-import { useId, type ComponentProps, type ReactNode } from 'react';
+import { useId, type ComponentProps, type KeyboardEventHandler, type ReactNode } from 'react';
 import text from '../../styles/text.module.css';
 import styles from './Field.module.css';
 
@@ -17,6 +17,7 @@ interface FieldProps {
   isMultiline?: boolean;
   value: string;
   onChange: (value: string) => void;
+  onKeyDown?: KeyboardEventHandler;
 }
 
 type InputProps = Pick<

@@ -62,3 +62,7 @@
 .secretText {
   --text-area-height: var(--content-height);
 }
+
+.password {
+  --text-area-height: var(--control-height);
+}

@@ -5,7 +5,7 @@ import {
   type Credentials,
 } from '@ebbkey/client';
 import { useClient, type SecretForm } from '@ebbkey/client/react';
-import { useState, type ReactNode } from 'react';
+import { useState, type KeyboardEvent, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { FieldRow, TextField } from '../../components/form/Field';
 import styles from './CreateSecretForm.module.css';
@@ -54,15 +54,20 @@ export function CredentialsFields({ form }: { form: SecretForm }): ReactNode {
           error={form.errors.content}
           onChange={(username) => updateCredentials({ username })}
         />
-        <TextField
-          label="Password"
-          action={
-            <GeneratePasswordButton onGenerate={(password) => updateCredentials({ password })} />
-          }
-          isVerbatim
-          value={credentials.password}
-          onChange={(password) => updateCredentials({ password })}
-        />
+        {/* A text area, because an input removes the line breaks of a pasted private key. */}
+        <div className={styles.password}>
+          <TextField
+            label="Password"
+            action={
+              <GeneratePasswordButton onGenerate={(password) => updateCredentials({ password })} />
+            }
+            isMultiline
+            isVerbatim
+            value={credentials.password}
+            onChange={(password) => updateCredentials({ password })}
+            onKeyDown={preventLineBreak}
+          />
+        </div>
       </FieldRow>
       <TextField
         label="URL"
@@ -81,6 +86,11 @@ export function CredentialsFields({ form }: { form: SecretForm }): ReactNode {
       />
     </>
   );
+}
+
+/** Enter after a password would append a line break that the recipient then copies. */
+function preventLineBreak(event: KeyboardEvent): void {
+  if (event.key === 'Enter' && !event.shiftKey) event.preventDefault();
 }
 
 function GeneratePasswordButton({

@@ -55,6 +55,17 @@ test('View again works after a reload, and the last open asks before leaving', a
   await expect(page.getByRole('dialog')).toContainText('Leave without the response?');
 });
 
+test('leaving while a response is being opened asks first', async ({ page, owner }) => {
+  await startEnvelope(page, owner);
+  await (await finishEnvelope(page, owner)).sendResponse();
+  await page.route('/access/*/open', () => undefined);
+  await getButton(page, 'Approve').click();
+
+  await getLink(page, 'Settings').click();
+
+  await expect(page.getByRole('dialog')).toContainText('Leave without the response?');
+});
+
 test('a browser without the private key names the device that has it', async ({ page, owner }) => {
   const envelope = await createEnvelope(owner, { deviceName: 'iPhone' });
   await submitResponse(envelope);

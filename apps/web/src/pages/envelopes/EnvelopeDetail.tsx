@@ -1,5 +1,6 @@
 import {
   canViewResponseAgain,
+  CONFIRMATIONS,
   describeMissingKey,
   getEnvelopeState,
   REQUEST_KIND_NAMES,
@@ -19,6 +20,7 @@ import type { To } from 'react-router';
 import { useSensitiveState } from '../../browser/use-sensitive-state';
 import { Button } from '../../components/Button';
 import { CopyButton } from '../../components/CopyButton';
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { LinkText } from '../../components/LinkReady';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
@@ -88,7 +90,11 @@ export function EnvelopeDetail({
           Approve to decrypt it in this browser. Rejecting destroys it unread.
         </Notice>
       )}
-      {response && <ResponseView response={response} />}
+      {response === null ? (
+        <LeaveGuard isActive={isPending} confirmation={CONFIRMATIONS.leaveResponse} />
+      ) : (
+        <ResponseView response={response} />
+      )}
       {state === 'open' && link && (
         <Section title="Link">
           <LinkText link={link} />

@@ -2,7 +2,14 @@ import { encodeBase64Url } from '@ebbkey/crypto';
 import { createSecret, DEFAULT_CONTENT, getSecret, listResults } from '../../support/secrets';
 import { recordRequests } from '../../support/traffic';
 import { expect, test } from './fixtures';
-import { expectHeading, getButton, getValues, listEmailCodes, revealLink } from './secret-page';
+import {
+  expectHeading,
+  getButton,
+  getValues,
+  listEmailCodes,
+  openOverPlainHttp,
+  revealLink,
+} from './secret-page';
 
 /** Fills `{id}` and `{key}` in a link template. */
 function formatPath(template: string, secret: { id: string; linkKey: Uint8Array }): string {
@@ -87,12 +94,9 @@ test('a link with a percent-encoded # is reported as altered, and its key is not
 
 test('plain HTTP is refused before any access request', async ({ page, api, owner }) => {
   const secret = await createSecret(owner);
-  // Browsers treat localhost as secure, so the page is answered locally under another host name.
-  const { bytes } = await api.request('GET', `/s/${secret.id}`);
-  await page.route('**', (route) => route.fulfill({ contentType: 'text/html', body: bytes }));
   const requests = recordRequests(page.context());
 
-  await page.goto(formatPath('http://ebbkey.test/s/{id}#{key}', secret));
+  await openOverPlainHttp(page, api, formatPath('/s/{id}#{key}', secret));
 
   await expectHeading(page, 'HTTPS is required');
   await expect(getButton(page, 'Reveal secret')).toBeHidden();

@@ -8,6 +8,7 @@ import {
   CREDENTIALS_CONTENT,
   denyClipboard,
   getButton,
+  openOverPlainHttp,
   registerSecurityKey,
   revealLink,
   revealNewSecret,
@@ -158,6 +159,29 @@ export const PAGE_STATES: PageState[] = [
     name: 'incomplete link',
     expectedText: 'This link is incomplete',
     enterState: (page) => page.goto(`/s/${UNKNOWN_ID}`),
+  },
+  {
+    name: 'altered link',
+    expectedText: 'This link was altered',
+    enterState: (page) => page.goto(`/s/${UNKNOWN_ID}%23${UNKNOWN_KEY}`),
+  },
+  {
+    name: 'insecure context',
+    expectedText: 'HTTPS is required',
+    enterState: (page, { api }) => openOverPlainHttp(page, api, `/s/${UNKNOWN_ID}#${UNKNOWN_KEY}`),
+  },
+  {
+    name: 'envelope before check answers',
+    expectedText: 'Opening the envelope',
+    enterState: async (page) => {
+      await page.route('**/check', () => undefined);
+      await page.goto(`/e/${UNKNOWN_ID}#${UNKNOWN_KEY}`);
+    },
+  },
+  {
+    name: 'closed envelope',
+    expectedText: 'This envelope is closed',
+    enterState: (page) => page.goto(`/e/${UNKNOWN_ID}#${UNKNOWN_KEY}`),
   },
   {
     name: 'password envelope',

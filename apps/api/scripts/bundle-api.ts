@@ -18,6 +18,10 @@ export async function bundleApi(entryPoints: string[], outputDirectory: string):
     // Dependencies are bundled too, which saves about 20 MiB of memory. The CommonJS ones need
     // `require` to load Node's own modules.
     banner: { js: `const require = (await import('node:module')).createRequire(import.meta.url);` },
+    // Node keeps the source in memory. Names stay, for the stack frames in the log.
+    minifyWhitespace: true,
+    lineLimit: 200,
+    legalComments: 'linked',
     metafile: true,
     write: false,
   });

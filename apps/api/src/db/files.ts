@@ -29,7 +29,9 @@ const getInsertChunkStatement = definePreparedQuery((database) => {
     database
       .update(files)
       .set({ sizeBytes: sql`${files.sizeBytes} + ${placeholder('sizeBytes')}` })
-      .where(eq(files.id, placeholder('fileId'))),
+      .where(eq(files.id, placeholder('fileId')))
+      // A chunk need not wait for the disk: the commit of `attachFile` flushes everything before it.
+      .returning({ setting: sql`set_config('synchronous_commit', 'off', true)`.as('setting') }),
   );
   return database
     .with(file)
@@ -49,7 +51,10 @@ export async function insertFileChunk(
   await getInsertChunkStatement(database).execute({ ...chunk, sizeBytes: chunk.bytes.length });
 }
 
-/** Completes an upload. @throws unless exactly `sizeBytes` are stored. */
+/**
+ * Completes an upload.
+ * @throws DatabaseUnavailableError if chunks are missing, as after a database crash meanwhile.
+ */
 export async function attachFile(
   transaction: Queryable,
   file: { fileId: string; ciphertextId: string; sizeBytes: number },
@@ -58,7 +63,9 @@ export async function attachFile(
     .update(files)
     .set({ ciphertextId: file.ciphertextId })
     .where(and(eq(files.id, file.fileId), eq(files.sizeBytes, file.sizeBytes)));
-  if (rowCount !== 1) throw new Error(`no stored file has sizeBytes ${file.sizeBytes}`);
+  if (rowCount !== 1) {
+    throw new DatabaseUnavailableError(new Error(`no stored file has sizeBytes ${file.sizeBytes}`));
+  }
 }
 
 /** Deletes an upload unless it has been completed. */

@@ -22,10 +22,15 @@ export function sendFileBody(
       .code(206)
       .header('content-range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
   }
+  // Without read-ahead, a slow client keeps one chunk in memory instead of two.
+  const body = Readable.from(readRange(database, file.ciphertextId, range), {
+    objectMode: false,
+    highWaterMark: 0,
+  });
   return reply
     .type('application/octet-stream')
     .headers({ 'accept-ranges': 'bytes', 'content-length': range.end - range.start + 1 })
-    .send(Readable.from(readRange(database, file.ciphertextId, range), { objectMode: false }));
+    .send(body);
 }
 
 /** Returns `null` for the whole body. RFC 9110 lets a server ignore a `Range` that it cannot use. */

@@ -104,6 +104,16 @@ describe('an incomplete upload', () => {
     expect(await countContentRows(api)).toEqual(NO_CONTENT_ROWS);
   });
 
+  it('returns 503 and leaves nothing when a database crash has lost a chunk', async () => {
+    const { request, response } = await startPartialUpload();
+
+    await api.database.$client.query('delete from file_chunks; update files set size_bytes = 0');
+    request.end(MULTIPART_SUFFIX);
+
+    expect((await response)?.status).toBe(503);
+    expect(await countContentRows(api)).toEqual(NO_CONTENT_ROWS);
+  });
+
   it('returns 409 and leaves nothing when the account is deleted meanwhile', async () => {
     const { request, response } = await startPartialUpload();
 

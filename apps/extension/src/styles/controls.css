@@ -59,6 +59,10 @@
   }
 }
 
+.form-fields {
+  display: contents;
+}
+
 .field {
   display: grid;
   gap: 8px;

@@ -41,47 +41,50 @@ export function CreatePanel({
     <form className="panel" noValidate onSubmit={handleSubmit} onKeyDown={submitOnShortcut}>
       <div className="panel-body">
         {children}
-        <Field
-          label="Text or password"
-          hint="Encrypted in this browser"
-          error={errors.content}
-          action={
-            // It is offered only while it cannot overwrite anything.
-            values.text === '' && (
-              <Button
-                variant="link"
-                onClick={() => updateValues({ text: generatePassword(crypto) })}
-              >
-                Generate password
-              </Button>
-            )
-          }
-        >
-          {(controlProps) => (
-            <textarea
-              {...controlProps}
-              {...SECRET_INPUT_DOM_PROPS}
-              className="text-input mono"
-              rows={3}
-              autoFocus
-              value={values.text}
-              onChange={(event) => updateValues({ text: event.target.value })}
-            />
-          )}
-        </Field>
-        <TemplatePicker form={form} />
-        <ProtectionFields form={form} />
-        <Field label="Title (optional)" hint={TITLE_HINT} error={errors.title}>
-          {(controlProps) => (
-            <input
-              {...controlProps}
-              className="text-input"
-              autoComplete="off"
-              value={values.title}
-              onChange={(event) => updateValues({ title: event.target.value })}
-            />
-          )}
-        </Field>
+        {/* An edit during the upload would not be part of the secret. */}
+        <fieldset className="form-fields" disabled={form.isSubmitting}>
+          <Field
+            label="Text or password"
+            hint="Encrypted in this browser"
+            error={errors.content}
+            action={
+              // It is offered only while it cannot overwrite anything.
+              values.text === '' && (
+                <Button
+                  variant="link"
+                  onClick={() => updateValues({ text: generatePassword(crypto) })}
+                >
+                  Generate password
+                </Button>
+              )
+            }
+          >
+            {(controlProps) => (
+              <textarea
+                {...controlProps}
+                {...SECRET_INPUT_DOM_PROPS}
+                className="text-input mono"
+                rows={3}
+                autoFocus
+                value={values.text}
+                onChange={(event) => updateValues({ text: event.target.value })}
+              />
+            )}
+          </Field>
+          <TemplatePicker form={form} />
+          <ProtectionFields form={form} />
+          <Field label="Title (optional)" hint={TITLE_HINT} error={errors.title}>
+            {(controlProps) => (
+              <input
+                {...controlProps}
+                className="text-input"
+                autoComplete="off"
+                value={values.title}
+                onChange={(event) => updateValues({ title: event.target.value })}
+              />
+            )}
+          </Field>
+        </fieldset>
       </div>
       <div className="panel-footer">
         {form.submitError !== null && (

@@ -1,6 +1,8 @@
 .row {
   --row-background: var(--color-background);
   position: relative;
+  display: flex;
+  align-items: center;
   background: var(--row-background);
 
   &::after {
@@ -25,8 +27,10 @@
 
 .link {
   display: flex;
+  flex: 1;
   align-items: center;
   gap: 12px;
+  min-width: 0;
   min-height: 68px;
   padding: 12px var(--gutter);
 
@@ -71,24 +75,27 @@
   font-size: var(--font-size-caption);
 }
 
+/* A touch screen has no hover, so there the action always shows. */
 .quickAction {
-  position: absolute;
-  top: 50%;
-  right: var(--gutter);
-  padding-left: 8px;
-  background: var(--row-background);
-  opacity: 0;
-  pointer-events: none;
-  translate: 0 -50%;
+  flex: none;
+  margin-right: var(--gutter);
 
-  .row:has(:focus-visible, [data-pending='true']) & {
-    opacity: 1;
+  @media (width < 23rem) {
+    span {
+      display: none;
+    }
   }
 
-  @media (hover: hover) {
-    .row:hover & {
+  @media (hover: hover) and (not (any-pointer: coarse)) {
+    position: absolute;
+    right: 0;
+    padding-left: 8px;
+    background: var(--row-background);
+    opacity: 0;
+
+    .row:hover &,
+    .row:has(:focus-visible, [data-pending='true']) & {
       opacity: 1;
-      pointer-events: auto;
     }
   }
 }

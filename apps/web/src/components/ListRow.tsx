@@ -11,7 +11,7 @@ interface ListRowProps {
   tabIndex: number;
   isMuted?: boolean;
   counter?: ReactNode;
-  /** A button that appears while the row is hovered or focused. */
+  /** A button. With a mouse, it shows only while the row is hovered or focused. */
   quickAction?: ReactNode;
   children: ReactNode;
 }

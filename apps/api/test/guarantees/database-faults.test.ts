@@ -142,7 +142,7 @@ it('returns a connection to the pool when its BEGIN fails', async () => {
     await restoreDatabase();
   });
 
-  expect(pool.idleCount).toBe(pool.totalCount);
+  await expect.poll(() => pool.totalCount - pool.idleCount).toBe(0);
 });
 
 describe('while the database is down', () => {

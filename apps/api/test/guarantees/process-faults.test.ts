@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getBody, signInTestUser, type TestUser } from '../api-client';
 import { startApiProcess, type ApiProcess } from '../api-process';
 import { MINUTE_MS } from '../durations';
@@ -50,10 +50,6 @@ describe('after SIGKILL during creates, opens and an upload', () => {
 
   beforeAll(async () => {
     killedApi = await startApiProcess();
-    return killedApi.stop;
-  });
-
-  beforeAll(async () => {
     const user = await signInTestUser(killedApi, 'owner');
     await startPartialUpload(killedApi, user);
     const clients = runConcurrently(16, () => createAndOpenUntilKilled(user).catch(() => null));
@@ -64,7 +60,11 @@ describe('after SIGKILL during creates, opens and an upload', () => {
 
     api = await startApiProcess({ databaseUrl: killedApi.databaseUrl });
     owner = await signInTestUser(api, 'owner');
-    return api.stop;
+  });
+
+  afterAll(async () => {
+    await killedApi.stop();
+    await api.stop();
   });
 
   it('has counted and logged every release', async () => {

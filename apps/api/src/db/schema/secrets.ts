@@ -41,6 +41,10 @@ export const secrets = pgTable(
   },
   (table) => [
     index('secrets_list_index').on(table.ownerId, table.createdAt, table.id),
+    // Most of an owner's secrets are destroyed. A filter by a live state would read them all.
+    index('secrets_live_list_index')
+      .on(table.ownerId, table.state, table.createdAt, table.id)
+      .where(sql`${table.state} in ('active', 'locked')`),
     index('secrets_expiry_index')
       .on(table.expiresAt)
       .where(sql`${table.state} in ('active', 'locked')`),

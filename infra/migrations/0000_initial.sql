@@ -251,6 +251,7 @@ CREATE INDEX "labels_org_id_index" ON "labels" USING btree ("org_id");--> statem
 CREATE INDEX "deleted_secrets_list_index" ON "deleted_secrets" USING btree ("owner_id","deleted_at","id");--> statement-breakpoint
 CREATE INDEX "deleted_secrets_purge_index" ON "deleted_secrets" USING btree ("deleted_at");--> statement-breakpoint
 CREATE INDEX "secrets_list_index" ON "secrets" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "secrets_live_list_index" ON "secrets" USING btree ("owner_id","state","created_at","id") WHERE "secrets"."state" in ('active', 'locked');--> statement-breakpoint
 CREATE INDEX "secrets_expiry_index" ON "secrets" USING btree ("expires_at") WHERE "secrets"."state" in ('active', 'locked');--> statement-breakpoint
 CREATE INDEX "secrets_label_index" ON "secrets" USING gin ("label_ids") WHERE cardinality("secrets"."label_ids") > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "secrets_idempotency_index" ON "secrets" USING btree ("access_token_hash","owner_id") WHERE "secrets"."envelope_id" is null;--> statement-breakpoint

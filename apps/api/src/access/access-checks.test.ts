@@ -16,6 +16,7 @@ import {
 } from '../../test/secrets';
 import { dumpDatabase, useOnlyUser } from '../../test/stored-data';
 import { useTestApi } from '../../test/test-api';
+import { readAccessSnapshot } from '../db/access-snapshot';
 import { generateId, generateToken } from '../tokens';
 
 const GONE_TEXT = '{"code":"gone","message":"Expired or already opened"}';
@@ -67,6 +68,13 @@ describe('step 1, the link', () => {
     await setSecretState(secret, 'locked');
 
     expect((await checkSecret({ ...secret, accessToken: generateToken() })).status).toBe(410);
+  });
+
+  it('reads no ciphertext for a wrong token, which would show in the response time', async () => {
+    const { id } = await createSecret(owner);
+    const request = { secretId: id, token: generateToken(), network: '192.0.2.1' };
+
+    expect(await readAccessSnapshot(api.database, request, api.clock.now())).toBeNull();
   });
 
   it('returns 410 for a deleted secret', async () => {

@@ -16,6 +16,8 @@ const MAX_CONFLICT_COUNT = 200;
 
 export interface AccessRequest {
   secretId: string;
+  /** The access token or download token. The checks verify its kind and its expiry. */
+  token: string;
   address: ClientAddress;
 }
 
@@ -49,12 +51,16 @@ export function createAccessDecider(dependencies: ApiDependencies): AccessDecide
 /** Reads, decides and writes, and starts again if the secret changed between read and write. */
 async function commitDecision<Response>(
   dependencies: ApiDependencies,
-  { secretId, address }: AccessRequest,
+  { secretId, token, address }: AccessRequest,
   runChecks: Checks<Response>,
 ): Promise<Decision<Response>> {
   const { database, clock } = dependencies;
   for (let conflictCount = 0; conflictCount < MAX_CONFLICT_COUNT; conflictCount += 1) {
-    const snapshot = await readAccessSnapshot(database, { secretId, ...address }, clock.now());
+    const snapshot = await readAccessSnapshot(
+      database,
+      { secretId, token, ...address },
+      clock.now(),
+    );
     if (snapshot === null) return UNKNOWN_LINK_DENIAL;
 
     // The read may have waited for a connection, so expiry is judged by the time after it.

@@ -1,6 +1,7 @@
 import { SECONDS_PER_HOUR } from '@ebbkey/shared';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { addSeconds } from '../clock';
+import { hashToken } from '../tokens';
 import { definePreparedQuery, type Queryable } from './database';
 import { emailCodes, recipientTokens, type RecordedResult } from './schema/access';
 import { ciphertexts } from './schema/ciphertexts';
@@ -26,6 +27,13 @@ export interface AccessSnapshot {
   resultCounts: ResultCounts;
 }
 
+const isKnownToken = sql`(
+  ${secrets.accessTokenHash} = ${placeholder('tokenHash')}
+  or ${placeholder('tokenHash')} in (
+    select token_hash from recipient_tokens where ciphertext_id = ${ciphertexts.id}
+  )
+)`;
+
 const getSnapshotStatement = definePreparedQuery((database) =>
   database
     .select({
@@ -42,18 +50,23 @@ const getSnapshotStatement = definePreparedQuery((database) =>
     })
     .from(secrets)
     .leftJoin(ciphertexts, eq(ciphertexts.secretId, secrets.id))
-    .where(eq(secrets.id, placeholder('secretId')))
+    .where(and(eq(secrets.id, placeholder('secretId')), isKnownToken))
     .prepare('read_access_snapshot'),
 );
 
+/**
+ * Returns `null` for an unknown `token` as for an unknown `secretId`. The time taken to read the
+ * ciphertext would otherwise show a caller who has only the id that the secret exists.
+ */
 export async function readAccessSnapshot(
   database: Queryable,
-  { secretId, network }: { secretId: string; network: string },
+  { secretId, token, network }: { secretId: string; token: string; network: string },
   now: Date,
 ): Promise<AccessSnapshot | null> {
   const windowStart = addSeconds(now, -RATE_WINDOW_SECONDS);
   const [snapshot] = await getSnapshotStatement(database).execute({
     secretId,
+    tokenHash: hashToken(token),
     network,
     windowStart,
   });

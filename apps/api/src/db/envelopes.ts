@@ -55,13 +55,13 @@ export function findEnvelopeByAccessToken(
 
 export async function findEnvelopeWithOwnerEmail(
   database: Queryable,
-  id: string,
+  { id, accessTokenHash }: Pick<EnvelopeRow, 'id' | 'accessTokenHash'>,
 ): Promise<EnvelopeWithOwnerEmail | null> {
   const [row] = await database
     .select({ ...getTableColumns(envelopes), ownerEmail: users.email })
     .from(envelopes)
     .innerJoin(users, eq(users.id, envelopes.ownerId))
-    .where(eq(envelopes.id, id));
+    .where(and(eq(envelopes.id, id), eq(envelopes.accessTokenHash, accessTokenHash)));
   return row ?? null;
 }
 

@@ -14,8 +14,8 @@ import { sendFileBody } from '../http/file-response';
 import { getBearerToken } from '../http/request-guard';
 import { getLinkId, linkParamsSchema, type RequestWithId } from './path-ids';
 
-function toAccessRequest(request: RequestWithId): AccessRequest {
-  return { secretId: getLinkId(request), address: getClientAddress(request) };
+function toAccessRequest(request: RequestWithId, token: string): AccessRequest {
+  return { secretId: getLinkId(request), token, address: getClientAddress(request) };
 }
 
 export const accessRoutes: RoutePlugin = (server, dependencies, done) => {
@@ -33,7 +33,7 @@ export const accessRoutes: RoutePlugin = (server, dependencies, done) => {
       },
     },
     (request) =>
-      decideAccess(toAccessRequest(request), (context) =>
+      decideAccess(toAccessRequest(request, request.body.accessToken), (context) =>
         decideCheck(context, request.body.accessToken),
       ),
   );
@@ -50,7 +50,9 @@ export const accessRoutes: RoutePlugin = (server, dependencies, done) => {
       },
     },
     (request) =>
-      decideAccess(toAccessRequest(request), (context) => decideOpen(context, request.body)),
+      decideAccess(toAccessRequest(request, request.body.accessToken), (context) =>
+        decideOpen(context, request.body),
+      ),
   );
 
   server.get(
@@ -66,8 +68,9 @@ export const accessRoutes: RoutePlugin = (server, dependencies, done) => {
       },
     },
     async (request, reply) => {
-      const file = await decideAccess(toAccessRequest(request), (context) =>
-        decideDownload(context, getBearerToken(request) ?? ''),
+      const downloadToken = getBearerToken(request) ?? '';
+      const file = await decideAccess(toAccessRequest(request, downloadToken), (context) =>
+        decideDownload(context, downloadToken),
       );
       return sendFileBody(reply, dependencies.database, file);
     },
@@ -85,7 +88,7 @@ export const accessRoutes: RoutePlugin = (server, dependencies, done) => {
       },
     },
     (request) =>
-      decideAccess(toAccessRequest(request), (context) =>
+      decideAccess(toAccessRequest(request, request.body.downloadToken), (context) =>
         decideRelease(context, request.body.downloadToken),
       ),
   );

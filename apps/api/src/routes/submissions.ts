@@ -15,7 +15,7 @@ import { createBackgroundMailer } from '../email/background-mailer';
 import { createEnvelopeResponseMessage } from '../email/envelope-response-message';
 import { getClientAddress } from '../http/client-address';
 import { createGoneError, HttpError } from '../http/http-error';
-import { hashToken, isEqualHash } from '../tokens';
+import { hashToken } from '../tokens';
 import { receiveBody } from '../uploads/receive-body';
 import {
   readUploadRequest,
@@ -39,12 +39,9 @@ export const submissionRoutes: RoutePlugin = (server, dependencies, done) => {
 
   /** @throws HttpError 410 for an unknown id, a wrong token and an expired envelope alike. */
   async function getEnvelope(id: string, accessToken: string): Promise<EnvelopeWithOwnerEmail> {
-    const envelope = await findEnvelopeWithOwnerEmail(database, id);
-    if (
-      envelope === null ||
-      !isEqualHash(hashToken(accessToken), envelope.accessTokenHash) ||
-      getCurrentState(envelope, clock.now()) === 'expired'
-    ) {
+    const accessTokenHash = hashToken(accessToken);
+    const envelope = await findEnvelopeWithOwnerEmail(database, { id, accessTokenHash });
+    if (envelope === null || getCurrentState(envelope, clock.now()) === 'expired') {
       throw createGoneError();
     }
     return envelope;

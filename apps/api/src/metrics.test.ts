@@ -1,11 +1,15 @@
 import { expect, it } from 'vitest';
-import { findFreePort } from '../test/free-port';
+import { reservePort } from '../test/free-port';
 import { useTestApi } from '../test/test-api';
 import { metricsPlugin } from './metrics';
 import { generateId } from './tokens';
 
-const metricsPort = await findFreePort();
-const api = useTestApi({ env: { METRICS_PORT: String(metricsPort) }, plugins: [metricsPlugin] });
+const { port: metricsPort, releasePort } = await reservePort();
+const api = useTestApi({
+  env: { METRICS_PORT: String(metricsPort) },
+  // Plugins load in order, so the port is released just before the metrics server listens.
+  plugins: [releasePort, metricsPlugin],
+});
 
 async function fetchMetrics(): Promise<string> {
   return (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text();

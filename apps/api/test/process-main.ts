@@ -7,11 +7,13 @@ import { runExpiryJob } from '../src/jobs/expiry-job';
 import { BUILT_PAGE_DIRECTORIES } from '../src/paths';
 import { runServer } from '../src/run-server';
 import { exitWithError } from '../src/startup-error';
-import { findFreePort } from './free-port';
+import { reservePort } from './free-port';
 
+const { port, releasePort } = await reservePort();
 let clockOffsetMs = 0;
 
-const controlRoutes: RoutePlugin = (server, { database, clock }, done) => {
+const controlPlugin: RoutePlugin = (server, { database, clock }, done) => {
+  server.addHook('onReady', releasePort);
   server.post<{ Body: { durationMs: number } }>('/test/clock', (request, reply) => {
     clockOffsetMs += request.body.durationMs;
     return reply.code(204).send();
@@ -28,7 +30,7 @@ process.on('disconnect', () => process.exit(1));
 process.channel?.unref();
 
 try {
-  const environment = { ...process.env, PORT: process.env.PORT || String(await findFreePort()) };
+  const environment = { ...process.env, PORT: process.env.PORT || String(port) };
   const dependencies = await createDevDependencies(environment, await startSmtpSink());
   await runServer({
     ...dependencies,
@@ -37,7 +39,7 @@ try {
     pageDirectories: Object.fromEntries(
       Object.entries(BUILT_PAGE_DIRECTORIES).filter(([, directory]) => existsSync(directory)),
     ),
-    plugins: [...(dependencies.plugins ?? []), controlRoutes],
+    plugins: [...(dependencies.plugins ?? []), controlPlugin],
   });
   process.send?.(dependencies.config.port);
 } catch (error) {

@@ -15,7 +15,7 @@ import {
   type TestResponse,
   type TestUser,
 } from './api-client';
-import { findFreePort } from './free-port';
+import { reservePort } from './free-port';
 import { dropTestDatabase, generateTestDatabaseUrl } from './test-database';
 import { TEST_ENVIRONMENT } from './test-environment';
 
@@ -60,8 +60,9 @@ export async function startTestApi(options: TestApiOptions = {}): Promise<TestAp
   const { env, plugins = [], ...overrides } = options;
   const databaseUrl = generateTestDatabaseUrl();
   const mail = await startSmtpSink();
+  const { port, releasePort } = await reservePort();
   const devDependencies = await createDevDependencies(
-    { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, PORT: String(await findFreePort()), ...env },
+    { ...TEST_ENVIRONMENT, DATABASE_URL: databaseUrl, PORT: String(port), ...env },
     mail,
   );
   const { config, database } = devDependencies;
@@ -75,6 +76,8 @@ export async function startTestApi(options: TestApiOptions = {}): Promise<TestAp
     plugins: [...plugins, ...(devDependencies.plugins ?? [])],
   };
   const server = await createApiServer(dependencies);
+  await server.ready();
+  await releasePort();
   await server.listen({ host: config.host, port: config.port });
 
   const api: TestApi = {

@@ -1,19 +1,14 @@
+import { UNAUTHORIZED_CLOSE_CODE } from '@ebbkey/shared';
 import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { runTransaction } from '../../src/db/database';
 import { startDatabaseProxy, type DatabaseProxy } from '../database-proxy';
 import { MINUTE_MS } from '../durations';
+import { createEnvelope } from '../envelopes';
 import { createFileContent, downloadBody, releaseDownload, startDownload } from '../files';
 import { subscribeUser } from '../notification-socket';
 import { runInSequence } from '../repetition';
-import {
-  createSecret,
-  DEFAULT_CONTENT,
-  encryptSecret,
-  getSecret,
-  listResults,
-  openSecret,
-} from '../secrets';
+import { createSecret, DEFAULT_CONTENT, encryptSecret, openSecret } from '../secrets';
 import { countContentRows, queryRows } from '../stored-data';
 import { startTestApi, type TestApi, type TestUser } from '../test-api';
 import { dropTestDatabase, generateTestDatabaseUrl } from '../test-database';
@@ -104,10 +99,14 @@ describe('a connection cut at any packet', () => {
           download ? releaseDownload(download) : openSecret(secret),
         );
 
-        const { openCount } = await getSecret(secret);
-        outcomes.add(
-          `${status}, ${openCount} counted, ${(await listResults(secret)).length} logged`,
-        );
+        // One statement reads both, because the interrupted write may still be committing.
+        const statement = `
+          select open_count, (
+            select count(*) from access_events where secret_id = $1 and result <> 'download_ready'
+          ) as event_count
+          from secrets where id = $1`;
+        const [counts] = await queryRows(databaseUrl, statement, [secret.id]);
+        outcomes.add(`${status}, ${counts.open_count} counted, ${counts.event_count} logged`);
       });
 
       // A release whose commit was not acknowledged uses an open, as a response lost in transit does.
@@ -171,6 +170,17 @@ describe('while the database is down', () => {
 });
 
 describe('after the notification listener reconnects', () => {
+  // Waits for a delivery, because the listener may still be recovering from an earlier test's cut.
+  beforeEach(async () => {
+    const { notifications } = await subscribeUser(owner);
+    await expect
+      .poll(async () => {
+        await createEnvelope(owner);
+        return notifications.map(({ type }) => type);
+      })
+      .toContain('envelope');
+  });
+
   it('tells subscribers to refresh, and reports changes again', async () => {
     const { notifications } = await subscribeUser(owner);
 
@@ -189,6 +199,6 @@ describe('after the notification listener reconnects', () => {
     await queryRows(databaseUrl, 'delete from sessions');
     proxy.setAvailable(true);
 
-    expect(await closeCode).toBe(4401);
+    expect(await closeCode).toBe(UNAUTHORIZED_CLOSE_CODE);
   });
 });

@@ -150,8 +150,11 @@ it('notifies an owner of an open that the other process handled', async () => {
 
 it('expires every due secret when both jobs run at once', async () => {
   const user = await signInTestUser(firstApi);
-  const secretCount = MAX_BATCH_ROWS * 2 + 1;
-  await runConcurrently(secretCount, () => createSecret(user, { expiresInSeconds: 300 }));
+  const clientCount = 10;
+  const secretCount = 2 * MAX_BATCH_ROWS + clientCount;
+  await runConcurrently(clientCount, () =>
+    runInSequence(secretCount / clientCount, () => createSecret(user, { expiresInSeconds: 300 })),
+  );
   await Promise.all([firstApi, secondApi].map((api) => api.advanceClock(5 * MINUTE_MS)));
 
   await Promise.all([firstApi, secondApi].map((api) => api.runExpiryJob()));
@@ -160,7 +163,8 @@ it('expires every due secret when both jobs run at once', async () => {
     select state, version, count(*)::int as "secretCount", count(ciphertexts.id)::int as "ciphertextCount"
     from secrets left join ciphertexts on secret_id = secrets.id
     where owner_id = $1 group by state, version`;
-  expect(await queryRows(firstApi.databaseUrl, statement, [user.id])).toEqual([
-    { state: 'expired', version: 1, secretCount, ciphertextCount: 0 },
-  ]);
+  // Polls, because a scheduled run of the job may still hold a batch that the two above skipped.
+  await expect
+    .poll(() => queryRows(firstApi.databaseUrl, statement, [user.id]))
+    .toEqual([{ state: 'expired', version: 1, secretCount, ciphertextCount: 0 }]);
 });

@@ -12,7 +12,7 @@ export interface ApiConfig {
   port: number;
   /** An origin, without a trailing slash. */
   publicUrl: string;
-  /** CIDR ranges of the proxies whose `X-Forwarded-For` is believed. */
+  /** CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
   trustedProxies: string[];
   rateLimitPerMinute: number;
   fileQuotaBytes: number;

@@ -2,7 +2,7 @@ import { MOBILE_REDIRECT_URI } from '@ebbkey/shared';
 import type { TestApi } from './test-api';
 
 // The example pair from appendix B of RFC 7636.
-export const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
+const CODE_VERIFIER = 'dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk';
 const CODE_CHALLENGE = 'E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM';
 export const CLIENT_STATE = 'client state & more';
 

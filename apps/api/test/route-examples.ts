@@ -14,6 +14,7 @@ import {
   TEMPLATE_REQUEST,
 } from './accounts';
 import { startSignIn } from './browser-sign-in';
+import { HOUR_MS } from './durations';
 import { createEnvelope, encryptResponse, prepareEnvelope, submitResponse } from './envelopes';
 import { createSecret, encryptSecret, openSecret } from './secrets';
 import { createSoftwareAuthenticator } from './software-authenticator';
@@ -113,7 +114,7 @@ const OWNER_ROUTE_EXAMPLES = {
   'GET /deleted-secrets': () => ({ query: PAGE_QUERY }),
 
   'POST /envelopes': async ({ api }) => {
-    const expiresAt = new Date(api.clock.now().getTime() + 3_600_000).toISOString();
+    const expiresAt = new Date(api.clock.now().getTime() + HOUR_MS).toISOString();
     return { body: (await prepareEnvelope({ expiresAt })).request };
   },
   'GET /envelopes': () => ({ query: { ...PAGE_QUERY, state: 'open' } }),

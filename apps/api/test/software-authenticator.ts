@@ -17,8 +17,6 @@ interface RegistrationOverrides extends CeremonyOverrides {
   attestationStatement?: Map<string, CborValue>;
 }
 
-export type SoftwareAuthenticator = ReturnType<typeof createSoftwareAuthenticator>;
-
 function hashSha256(data: string | Buffer): Buffer {
   return createHash('sha256').update(data).digest();
 }

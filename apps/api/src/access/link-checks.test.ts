@@ -134,9 +134,9 @@ describe('step 4, the IP allow list', () => {
 
   it.each([
     ['ignores it from an untrusted peer', '192.0.2.1', '10.0.0.1', '192.0.2.1', 'denied_ip'],
-    ['believes a trusted proxy', PROXY_ADDRESS, '10.0.0.1', '10.0.0.1', 'opened'],
+    ['accepts it from a trusted proxy', PROXY_ADDRESS, '10.0.0.1', '10.0.0.1', 'opened'],
     [
-      'ignores what the client put in it',
+      'ignores entries from the client',
       PROXY_ADDRESS,
       '10.0.0.1, 192.0.2.1',
       '192.0.2.1',

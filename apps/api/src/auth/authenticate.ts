@@ -7,8 +7,6 @@ import {
   type Session,
 } from '../db/sessions';
 
-export type { Session };
-
 /** Writing `lastUsedAt` on every request would add a commit to each read. */
 const LAST_USED_RESOLUTION_MS = SECONDS_PER_HOUR * 1000;
 

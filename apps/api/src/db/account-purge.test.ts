@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { createAdmin, createInvitation, startKeyRegistration } from '../../test/accounts';
 import { requestCallback, startSignIn } from '../../test/browser-sign-in';
+import { DAY_MS, MINUTE_MS } from '../../test/durations';
 import { useTestApi } from '../../test/test-api';
 import { purgeAccountRecords } from './account-purge';
 import { invitations } from './schema/invitations';
@@ -12,8 +13,6 @@ import {
   signInNonces,
 } from './schema/sessions';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const api = useTestApi();
 
 async function insertOneRowPerTable(): Promise<void> {

@@ -30,7 +30,7 @@ export function createGoneError(): HttpError {
   return new HttpError(410, GONE_DENIAL.code, GONE_DENIAL.message);
 }
 
-export function createUnavailableError(cause?: unknown): HttpError {
+export function createUnavailableError(): HttpError {
   const message = 'Ebbkey is temporarily unavailable. Try again in a moment.';
-  return new HttpError(503, 'unavailable', message, { cause });
+  return new HttpError(503, 'unavailable', message);
 }

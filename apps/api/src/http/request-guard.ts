@@ -1,6 +1,7 @@
 import fastifyRateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { authenticate, type Session } from '../auth/authenticate';
+import { authenticate } from '../auth/authenticate';
+import type { Session } from '../db/sessions';
 import type { ApiDependencies } from '../dependencies';
 import { getClientAddress } from './client-address';
 import { HttpError } from './http-error';

@@ -1,5 +1,4 @@
 import { SECONDS_PER_DAY, type Invitation, type Organisation } from '@ebbkey/shared';
-import type { Session } from '../auth/authenticate';
 import { requireAdminOrgId } from '../auth/permissions';
 import { addSeconds } from '../clock';
 import { runTransaction } from '../db/database';
@@ -10,6 +9,7 @@ import {
   type PendingInvitation,
 } from '../db/invitations';
 import { lockOrganisation } from '../db/organisations';
+import type { Session } from '../db/sessions';
 import type { ApiDependencies } from '../dependencies';
 import { createInvitationMessage } from '../email/invitation-message';
 import { HttpError } from '../http/http-error';

@@ -7,13 +7,13 @@ import {
   type Role,
   type User,
 } from '@ebbkey/shared';
-import type { Session } from '../auth/authenticate';
 import { requireAdminOrgId, requireOrgId } from '../auth/permissions';
 import { runTransaction, type Database, type Queryable } from '../db/database';
 import { deleteInvitationsFrom } from '../db/invitations';
 import { addMember, clearMembership, findOtherRoles, updateRole } from '../db/members';
 import { deleteOrganisation, insertOrganisation, lockOrganisation } from '../db/organisations';
 import { lockMemberSecrets } from '../db/secret-locks';
+import type { Session } from '../db/sessions';
 import { findUser } from '../db/users';
 import type { ApiDependencies } from '../dependencies';
 import { createNotFoundError, HttpError } from '../http/http-error';

@@ -8,13 +8,14 @@ import {
   requestSignInStart,
   startSignIn,
 } from '../../test/browser-sign-in';
+import { MINUTE_MS } from '../../test/durations';
+import { countStatuses, runConcurrently } from '../../test/repetition';
 import { useTestApi } from '../../test/test-api';
 
-const MINUTE_MS = 60_000;
 const api = useTestApi();
 
 /** Returns the address at which the browser reaches the client. */
-async function authorize(overrides?: Record<string, string>): Promise<URL> {
+async function completeAuthorization(overrides?: Record<string, string>): Promise<URL> {
   const authorizationUrl = await startSignIn(api, overrides);
   return getRedirectUrl(api, await requestCallback(api, authorizationUrl, { code: 'ana' }));
 }
@@ -24,7 +25,7 @@ describe('GET /auth/start', () => {
     'accepts the redirect_uri %s',
     async (uri) => {
       const redirectUri = new URL(uri, api.origin).href;
-      const clientUrl = await authorize({ redirect_uri: redirectUri });
+      const clientUrl = await completeAuthorization({ redirect_uri: redirectUri });
       expect(clientUrl.href.split('?')[0]).toBe(redirectUri);
     },
   );
@@ -52,7 +53,7 @@ describe('GET /auth/start', () => {
 
 describe('GET /auth/callback', () => {
   it('redirects with a code, the client state and the issuer', async () => {
-    expect(Object.fromEntries((await authorize()).searchParams)).toEqual({
+    expect(Object.fromEntries((await completeAuthorization()).searchParams)).toEqual({
       code: expect.stringMatching(/^[\w-]{43}$/),
       state: CLIENT_STATE,
       iss: api.origin,
@@ -87,24 +88,26 @@ describe('GET /auth/callback', () => {
 
 describe('POST /auth/session with an authorization code', () => {
   it('returns a session for the user who signed in', async () => {
-    expect((await exchangeCode(api, await authorize())).body.user.email).toBe('ana@example.test');
+    expect((await exchangeCode(api, await completeAuthorization())).body.user.email).toBe(
+      'ana@example.test',
+    );
   });
 
   it('returns 401 for a wrong codeVerifier', async () => {
-    expect((await exchangeCode(api, await authorize(), 'wrong')).status).toBe(401);
+    expect((await exchangeCode(api, await completeAuthorization(), 'wrong')).status).toBe(401);
   });
 
   it('accepts one of three simultaneous exchanges', async () => {
-    const clientUrl = await authorize();
-    const responses = await Promise.all([1, 2, 3].map(() => exchangeCode(api, clientUrl)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401, 401]);
+    const clientUrl = await completeAuthorization();
+    const responses = await runConcurrently(3, () => exchangeCode(api, clientUrl));
+    expect(countStatuses(responses)).toEqual({ 200: 1, 401: 2 });
   });
 
   it.each([
     [200, 2 * MINUTE_MS - 1],
     [401, 2 * MINUTE_MS],
   ])('returns %i at %i ms after the redirect', async (expectedStatus, elapsedMs) => {
-    const clientUrl = await authorize();
+    const clientUrl = await completeAuthorization();
     api.clock.advance(elapsedMs);
     expect((await exchangeCode(api, clientUrl)).status).toBe(expectedStatus);
   });

@@ -12,7 +12,6 @@ import {
   type EnvelopeState,
 } from '@ebbkey/shared';
 import * as z from 'zod';
-import type { Session } from '../auth/authenticate';
 import { addSeconds } from '../clock';
 import { approveResponse, findApproval, rejectResponse } from '../db/envelope-responses';
 import {
@@ -23,6 +22,7 @@ import {
   listEnvelopes,
 } from '../db/envelopes';
 import type { OwnedId } from '../db/secrets';
+import type { Session } from '../db/sessions';
 import type { ApiDependencies, RoutePlugin } from '../dependencies';
 import { createNotFoundError, HttpError } from '../http/http-error';
 import { createIdempotently } from '../http/idempotent-create';

@@ -1,11 +1,13 @@
 import { INVITATION_PATH } from '@ebbkey/shared';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { createAdmin, createInvitation, createMember, createResource } from '../../test/accounts';
+import { DAY_MS } from '../../test/durations';
+import { countStatuses, runConcurrently } from '../../test/repetition';
 import { useTestApi, type TestUser } from '../../test/test-api';
 import { invitations } from '../db/schema/invitations';
 import { hashToken } from '../tokens';
 
-const LIFETIME_MS = 7 * 86_400_000;
+const LIFETIME_MS = 7 * DAY_MS;
 const api = useTestApi();
 
 function acceptInvitation(user: TestUser, { invitationToken }: { invitationToken?: string }) {
@@ -48,12 +50,10 @@ describe('POST /organisation/invitations', () => {
 
   it('returns 429 for the 101st invitation within an hour', async () => {
     const admin = await createAdmin(api);
-    const responses = await Promise.all(
-      Array.from({ length: 101 }, (_, index) =>
-        admin.request('POST', '/organisation/invitations', { email: `${index}@example.test` }),
-      ),
+    const responses = await runConcurrently(101, (index) =>
+      admin.request('POST', '/organisation/invitations', { email: `${index}@example.test` }),
     );
-    expect(responses.filter(({ status }) => status === 429)).toHaveLength(1);
+    expect(countStatuses(responses)[429]).toBe(1);
   });
 
   it('returns 503 and keeps no invitation when the email is refused', async () => {
@@ -69,7 +69,7 @@ describe('POST /organisation/invitations', () => {
 });
 
 describe('GET /organisation/invitations', () => {
-  it('lists only the unexpired invitations of the own organisation', async () => {
+  it('lists only the unexpired invitations of the caller’s organisation', async () => {
     const admin = await createAdmin(api);
     await createInvitation(api, admin, 'expired@example.test');
     api.clock.advance(LIFETIME_MS);
@@ -106,9 +106,9 @@ describe('POST /invitations/accept', () => {
 
   it('admits one of three users who accept at once', async () => {
     const invitation = await createInvitation(api, await createAdmin(api));
-    const users = await Promise.all([1, 2, 3].map(() => api.signIn()));
+    const users = await runConcurrently(3, () => api.signIn());
     const responses = await Promise.all(users.map((user) => acceptInvitation(user, invitation)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 404, 404]);
+    expect(countStatuses(responses)).toEqual({ 200: 1, 404: 2 });
   });
 
   it.each([

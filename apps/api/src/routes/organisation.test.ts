@@ -1,6 +1,8 @@
 import { SECONDS_PER_DAY } from '@ebbkey/shared';
 import { describe, expect, it } from 'vitest';
 import { createAdmin, createMember } from '../../test/accounts';
+import { HOUR_MS } from '../../test/durations';
+import { countStatuses, runConcurrently } from '../../test/repetition';
 import { createSecret, encryptSecret, openSecret } from '../../test/secrets';
 import { useTestApi } from '../../test/test-api';
 import { sendUpload } from '../../test/uploads';
@@ -21,15 +23,15 @@ describe('POST /organisation', () => {
 
   it('accepts one of three simultaneous requests from a user', async () => {
     const user = await api.signIn();
-    const responses = await Promise.all(
-      [1, 2, 3].map(() => user.request('POST', '/organisation', { name: 'Acme' })),
+    const responses = await runConcurrently(3, () =>
+      user.request('POST', '/organisation', { name: 'Acme' }),
     );
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409]);
+    expect(countStatuses(responses)).toEqual({ 201: 1, 409: 2 });
   });
 });
 
 describe('GET /organisation/members', () => {
-  it('lists only the members of the own organisation', async () => {
+  it('lists only the members of the caller’s organisation', async () => {
     await createAdmin(api);
     const admin = await createAdmin(api);
     api.clock.advance(1);
@@ -65,7 +67,7 @@ describe('PUT /organisation/policy', () => {
     const admin = await createAdmin(api);
     const secret = await createSecret(admin, { maxOpens: 3 });
     await admin.request('PUT', '/organisation/policy', STRICT_POLICY);
-    api.clock.advance(2 * 3_600_000);
+    api.clock.advance(2 * HOUR_MS);
     expect((await openSecret(secret)).body).toMatchObject({
       status: 'released',
       remainingOpens: 2,

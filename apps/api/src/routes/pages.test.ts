@@ -30,7 +30,7 @@ function getPage(path: string, acceptEncoding = 'identity') {
   return api.request('GET', path, undefined, { headers: { 'accept-encoding': acceptEncoding } });
 }
 
-function hashSource(content: string): string {
+function createHashSource(content: string): string {
   return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
 }
 
@@ -72,8 +72,8 @@ describe('the recipient pages', () => {
       "base-uri 'none'",
       "form-action 'none'",
       "frame-ancestors 'none'",
-      `script-src ${hashSource(INLINE_SCRIPT)}`,
-      `style-src ${hashSource(INLINE_STYLE)}`,
+      `script-src ${createHashSource(INLINE_SCRIPT)}`,
+      `style-src ${createHashSource(INLINE_STYLE)}`,
     ]);
   });
 

@@ -8,12 +8,12 @@ import {
   type SecretSettings,
 } from '@ebbkey/shared';
 import { hashPinProof } from '../access/pin-check';
-import type { Session } from '../auth/authenticate';
 import { assertOwnedIds } from '../auth/permissions';
 import { addSeconds } from '../clock';
 import type { ReceivedBody } from '../db/ciphertexts';
 import { insertSecret, type NewSecret } from '../db/secret-insertion';
 import { findSecretByAccessToken, toSecret } from '../db/secrets';
+import type { Session } from '../db/sessions';
 import type { ApiDependencies, RoutePlugin } from '../dependencies';
 import { createIdempotently } from '../http/idempotent-create';
 import { assertPolicy } from '../http/policy';

@@ -5,6 +5,8 @@ import {
   registerSecurityKey,
   startKeyRegistration,
 } from '../../test/accounts';
+import { MINUTE_MS } from '../../test/durations';
+import { countStatuses, runConcurrently } from '../../test/repetition';
 import { createSoftwareAuthenticator } from '../../test/software-authenticator';
 import { useTestApi, type TestUser } from '../../test/test-api';
 
@@ -68,13 +70,13 @@ describe('POST /key-registration/complete', () => {
 
   it('accepts one of three simultaneous completions', async () => {
     const registration = await startKeyRegistration(api, await api.signIn());
-    const responses = await Promise.all([1, 2, 3].map(() => completeRegistration(registration)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([201, 404, 404]);
+    const responses = await runConcurrently(3, () => completeRegistration(registration));
+    expect(countStatuses(responses)).toEqual({ 201: 1, 404: 2 });
   });
 
   it.each([
-    [201, 10 * 60_000 - 1],
-    [404, 10 * 60_000],
+    [201, 10 * MINUTE_MS - 1],
+    [404, 10 * MINUTE_MS],
   ])('returns %i after %i ms', async (expectedStatus, elapsedMs) => {
     const registration = await startKeyRegistration(api, await api.signIn());
     api.clock.advance(elapsedMs);

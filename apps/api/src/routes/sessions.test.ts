@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../../test/durations';
+import { runConcurrently } from '../../test/repetition';
 import { useTestApi, type TestUser } from '../../test/test-api';
 import { sessions } from '../db/schema/sessions';
 
-const DAY_MS = 86_400_000;
 const api = useTestApi();
 
 async function getAccountStatus(user: TestUser): Promise<number> {
@@ -29,7 +30,7 @@ describe('POST /auth/session', () => {
   });
 
   it('creates one user for simultaneous first sign-ins', async () => {
-    const users = await Promise.all([1, 2, 3, 4].map(() => api.signIn('simultaneous')));
+    const users = await runConcurrently(4, () => api.signIn('simultaneous'));
     expect(new Set(users.map(({ id }) => id)).size).toBe(1);
   });
 
@@ -68,7 +69,7 @@ describe('session expiry', () => {
   it('writes nothing for a request within an hour of the last recorded use', async () => {
     const user = await api.signIn();
     const initialRows = await selectSessions(user);
-    api.clock.advance(59 * 60_000);
+    api.clock.advance(59 * MINUTE_MS);
     await getAccountStatus(user);
     expect(await selectSessions(user)).toEqual(initialRows);
   });

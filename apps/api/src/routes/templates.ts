@@ -8,9 +8,9 @@ import {
   type Template,
 } from '@ebbkey/shared';
 import * as z from 'zod';
-import type { Session } from '../auth/authenticate';
 import { getOwnership, requireEditableItem, requireOwnedItems } from '../auth/permissions';
 import type { Database } from '../db/database';
+import type { Session } from '../db/sessions';
 import { deleteTemplate, insertTemplate, listTemplates, updateTemplate } from '../db/templates';
 import type { RoutePlugin } from '../dependencies';
 import { HttpError } from '../http/http-error';

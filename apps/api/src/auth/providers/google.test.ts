@@ -14,7 +14,7 @@ const api = useTestApi({ identityProviders: vendors.identityProviders });
 afterEach(() => vendors.unavailableUrls.clear());
 
 /** Returns the address at which the browser reaches the client. */
-async function authorize(claims = {}): Promise<URL> {
+async function completeAuthorization(claims = {}): Promise<URL> {
   const authorizationUrl = await startSignIn(api, { provider: 'google' });
   const code = await vendors.issueCode({
     iss: 'https://accounts.google.com',
@@ -42,12 +42,12 @@ it('returns provider_disabled to the client for a provider that is not configure
 });
 
 it('signs in through the browser', async () => {
-  const { body } = await exchangeCode(api, await authorize());
+  const { body } = await exchangeCode(api, await completeAuthorization());
   expect(body.user.email).toBe('ana@example.com');
 });
 
 it.each(['iss', 'aud', 'nonce'])('issues no code when the %s claim is wrong', async (claim) => {
-  const clientUrl = await authorize({ [claim]: 'https://wrong.example' });
+  const clientUrl = await completeAuthorization({ [claim]: 'https://wrong.example' });
   expect([...clientUrl.searchParams.keys()]).toEqual([
     'error',
     'error_description',
@@ -58,5 +58,5 @@ it.each(['iss', 'aud', 'nonce'])('issues no code when the %s claim is wrong', as
 
 it('returns provider_unavailable to the client when the token endpoint fails', async () => {
   vendors.unavailableUrls.add('https://oauth2.googleapis.com/token');
-  expect((await authorize()).searchParams.get('error')).toBe('provider_unavailable');
+  expect((await completeAuthorization()).searchParams.get('error')).toBe('provider_unavailable');
 });

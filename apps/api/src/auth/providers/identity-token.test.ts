@@ -1,13 +1,15 @@
 import { createHash, randomUUID, type KeyObject } from 'node:crypto';
 import { UnsecuredJWT, decodeJwt, type JWTPayload } from 'jose';
 import { describe, expect, it } from 'vitest';
+import { MINUTE_MS } from '../../../test/durations';
+import { countStatuses, runConcurrently } from '../../../test/repetition';
 import { useTestApi } from '../../../test/test-api';
 import { createVendorStub, generateSigningKey } from '../../../test/vendor-stub';
 import { IdentityRejectedError } from '../identity';
 
 type Provider = 'google' | 'apple';
 
-const NONCE_LIFETIME_MS = 15 * 60_000;
+const NONCE_LIFETIME_MS = 15 * MINUTE_MS;
 const VALID_CLAIMS = {
   google: { iss: 'https://accounts.google.com', aud: 'google-web' },
   apple: { iss: 'https://appleid.apple.com', aud: 'app.ebbkey' },
@@ -80,8 +82,8 @@ describe.each(['google', 'apple'] as const)('native sign-in with %s', (provider)
 
   it('accepts one of five simultaneous replays of a token', async () => {
     const request = await createRequest(provider);
-    const responses = await Promise.all(Array.from({ length: 5 }, () => postSession(request)));
-    expect(responses.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401, 401]);
+    const responses = await runConcurrently(5, () => postSession(request));
+    expect(countStatuses(responses)).toEqual({ 200: 1, 401: 4 });
   });
 
   it('returns 401 once the nonce has expired', async () => {

@@ -1,3 +1,4 @@
+import { toPickedFile } from '@ebbkey/client/browser';
 import type { PickedFile } from '@ebbkey/client/open';
 import { Upload } from 'lucide';
 import type { VNode } from 'preact';
@@ -31,19 +32,12 @@ export function FileField({ file, onChange }: FileFieldProps): VNode {
         <input
           id="file"
           type="file"
-          onChange={(event) => onChange(toPickedFile(event.currentTarget.files?.[0]))}
+          onChange={(event) => {
+            const chosenFile = event.currentTarget.files?.[0];
+            onChange(chosenFile ? toPickedFile(chosenFile) : null);
+          }}
         />
       </div>
     </div>
   );
-}
-
-function toPickedFile(file: File | undefined): PickedFile | null {
-  if (file === undefined) return null;
-  return {
-    fileName: file.name,
-    mimeType: file.type,
-    sizeBytes: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-  };
 }

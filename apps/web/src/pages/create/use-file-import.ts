@@ -1,4 +1,4 @@
-import type { PickedFile } from '@ebbkey/client';
+import { toPickedFile } from '@ebbkey/client/browser';
 import { useAction, type SecretForm } from '@ebbkey/client/react';
 import { useState } from 'react';
 import { useWindowEvent } from '../../browser/use-window-event';
@@ -67,13 +67,4 @@ export function useFileImport({ values, updateValues, isSubmitting }: SecretForm
 function isTextPaste({ target, clipboardData }: ClipboardEvent): boolean {
   const isEditable = target instanceof Element && target.matches(':read-write');
   return isEditable && clipboardData?.types.includes('text/plain') === true;
-}
-
-function toPickedFile(file: File): PickedFile {
-  return {
-    fileName: file.name,
-    mimeType: file.type || 'application/octet-stream',
-    sizeBytes: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-  };
 }

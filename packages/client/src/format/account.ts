@@ -6,6 +6,12 @@ export const ORGANISATION_EXPLANATION =
 export const MEMBERSHIP_EXPLANATION =
   'Its policy will apply to your new secrets. Its admins can’t see them, but leaving or being removed locks them.';
 
+export const NEW_ORGANISATION_HINT = 'You become its first admin.';
+
+export const INVITATION_EMAIL_HINT = 'They get a link that works once, for seven days.';
+
+export const INVITATION_LINK_HINT = 'Paste the link from your invitation email.';
+
 export function getMemberName({ email }: Pick<Member, 'email'>): string {
   return email ?? 'No email address';
 }

@@ -26,6 +26,8 @@ export const REQUEST_KIND_NAMES: Record<RequestKind, string> = {
 export const ENVELOPE_NOTE_HINT =
   'Say what you need. The note isn’t encrypted, so keep secrets out of it.';
 
+export const RESPONSE_NOTIFICATION_TITLE = 'An envelope has a new response';
+
 /** Returns the note or, without one, "Password request". */
 export function getEnvelopeTitle({ note, requestKind }: Envelope): string {
   return note || `${REQUEST_KIND_NAMES[requestKind]} request`;

@@ -41,6 +41,8 @@ export const ACCESS_RESULT_TEXTS: Record<AccessResult, StatusText> = {
   denied_rate: { name: 'Too many attempts', color: 'danger' },
 };
 
+export const EMPTY_ACCESS_LOG_MESSAGE = 'Nobody has tried to open it.';
+
 /** The choices on the screen that asks what to share. */
 export const SECRET_TYPE_CHOICES: Record<SecretType, Explanation> = {
   text: { title: 'Text or password', detail: 'A password, token or message' },

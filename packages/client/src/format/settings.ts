@@ -24,6 +24,11 @@ export const PROTECTION_HINTS: Record<keyof Protections, string> = {
 
 export const TITLE_HINT = 'Only you see the title. It isn’t encrypted, so keep secrets out of it.';
 
+export const ONE_TIME_HINT = 'Destroyed after the first view';
+
+export const LABELS_EXPLANATION =
+  'Group your secrets and filter the list. Recipients never see labels.';
+
 export const ROLE_NAMES: Record<Role, string> = { member: 'Member', admin: 'Admin' };
 
 export function listProtectionNames(protections: Protections): string[] {

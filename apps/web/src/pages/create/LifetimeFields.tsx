@@ -1,3 +1,4 @@
+import { ONE_TIME_HINT } from '@ebbkey/client';
 import { useAccount, type SecretForm } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { CheckboxRow } from '../../components/form/CheckboxRow';
@@ -32,7 +33,7 @@ export function LifetimeFields({ form }: { form: SecretForm }): ReactNode {
       <FieldGroup label="Opens">
         <CheckboxRow
           label="One-time"
-          hint="Destroyed after the first view"
+          hint={ONE_TIME_HINT}
           isChecked={values.isOneTime}
           onChange={(isOneTime) => updateValues({ isOneTime })}
         />

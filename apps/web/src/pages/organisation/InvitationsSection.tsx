@@ -1,4 +1,4 @@
-import { CONFIRMATIONS, formatCountdown } from '@ebbkey/client';
+import { CONFIRMATIONS, formatCountdown, INVITATION_EMAIL_HINT } from '@ebbkey/client';
 import { useInvitationForm, usePagedList, useSession } from '@ebbkey/client/react';
 import { useState, type ReactNode } from 'react';
 import { ClockText } from '../../components/ClockText';
@@ -61,7 +61,7 @@ function InvitationForm({ autoFocus, onInvited }: InvitationFormProps): ReactNod
         label="Email address to invite"
         isLabelHidden
         placeholder="name@example.com"
-        hint="They get a link that works once, for seven days."
+        hint={INVITATION_EMAIL_HINT}
         button={
           <SubmitButton variant="secondary" isPending={form.isSubmitting}>
             Invite

@@ -1,4 +1,8 @@
-import { ORGANISATION_EXPLANATION } from '@ebbkey/client';
+import {
+  INVITATION_LINK_HINT,
+  NEW_ORGANISATION_HINT,
+  ORGANISATION_EXPLANATION,
+} from '@ebbkey/client';
 import { useAction, useOrganisationForm, useSession } from '@ebbkey/client/react';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '../../components/form/Field';
@@ -26,7 +30,7 @@ export function NoOrganisation(): ReactNode {
       <Form onSubmit={creationForm.submitForm}>
         <TextField
           label="New organisation’s name"
-          hint="You become its first admin."
+          hint={NEW_ORGANISATION_HINT}
           button={<SubmitButton isPending={creationForm.isSubmitting}>Create</SubmitButton>}
           value={creationForm.values.name}
           error={creationForm.errors.name ?? creationForm.submitError ?? undefined}
@@ -36,7 +40,7 @@ export function NoOrganisation(): ReactNode {
       <Form onSubmit={() => runAction(checkInvitation)}>
         <TextField
           label="Or join with an invitation"
-          hint="Paste the link from your invitation email."
+          hint={INVITATION_LINK_HINT}
           button={
             <SubmitButton variant="secondary" isPending={isPending}>
               Continue

@@ -1,4 +1,4 @@
-import { ACCESS_RESULT_TEXTS, formatEventTime } from '@ebbkey/client';
+import { ACCESS_RESULT_TEXTS, EMPTY_ACCESS_LOG_MESSAGE, formatEventTime } from '@ebbkey/client';
 import { useAccessLog } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { ClockText } from '../../components/ClockText';
@@ -27,7 +27,7 @@ export function AccessLog({ secretId }: { secretId: string }): ReactNode {
       </ul>
       <ListStatus
         list={accessLog}
-        emptyState={<p className={text.muted}>Nobody has tried to open it.</p>}
+        emptyState={<p className={text.muted}>{EMPTY_ACCESS_LOG_MESSAGE}</p>}
       />
     </Section>
   );

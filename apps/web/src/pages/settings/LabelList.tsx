@@ -1,4 +1,4 @@
-import { canEditItem, CONFIRMATIONS } from '@ebbkey/client';
+import { canEditItem, CONFIRMATIONS, LABELS_EXPLANATION } from '@ebbkey/client';
 import { useAccount, useSession } from '@ebbkey/client/react';
 import { Tag } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -14,7 +14,7 @@ export function LabelList(): ReactNode {
     <SettingsList
       icon={Tag}
       emptyTitle="No labels yet"
-      description="Group your secrets and filter the list. Recipients never see labels."
+      description={LABELS_EXPLANATION}
       addLabel="New label"
       rows={labels.map((label) => (
         <ItemRow

@@ -1,8 +1,6 @@
 import { createClient, type ClientPlatform, type NotificationSocket } from '@ebbkey/client';
 import { WebSocket } from 'ws';
 
-export type TestPlatform = ReturnType<typeof createTestPlatform>;
-
 function createMemoryStore() {
   const entries = new Map<string, string>();
   return {

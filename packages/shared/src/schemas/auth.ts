@@ -23,7 +23,6 @@ export type User = z.infer<typeof userSchema>;
 
 /** The response of `GET /auth/providers`: the providers that `GET /auth/start` accepts. */
 export const providersResponseSchema = z.object({ providers: z.array(z.enum(SIGN_IN_PROVIDERS)) });
-export type ProvidersResponse = z.infer<typeof providersResponseSchema>;
 
 export const nonceResponseSchema = z.object({ nonce: z.string() });
 export type NonceResponse = z.infer<typeof nonceResponseSchema>;

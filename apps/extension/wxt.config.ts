@@ -15,6 +15,7 @@ export default defineConfig({
     name: 'Ebbkey',
     description: 'Share passwords and messages as end-to-end encrypted links that expire.',
     key: MANIFEST_KEY,
+    // The first version in which `setAccessLevel` applies to `storage.local`.
     minimum_chrome_version: '140',
     permissions: ['activeTab', 'contextMenus', 'identity', 'scripting', 'storage'],
     content_security_policy: {

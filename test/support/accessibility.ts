@@ -2,9 +2,13 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 /** Runs every axe rule on the page as it is now, and fails with each rule and element named. */
-export async function expectNoAxeViolations(page: Page): Promise<void> {
+async function expectNoAxeViolations(page: Page): Promise<void> {
   // Legacy mode analyses in the page itself instead of opening a second one. No page has a frame.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // Every rule still runs, but axe does not describe the elements that pass.
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const summaries = violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary ?? ''}`),
   );

@@ -1,8 +1,9 @@
 import { createTemplate, registerSecurityKey } from '@ebbkey/api/test/accounts';
 import { readClipboard } from '../../support/page-output';
+import { createOrganisation, listSecrets } from '../../support/records';
 import { openPopup } from './extension-browser';
 import { expect, test } from './fixtures';
-import { createOrganisation, decryptLink, getButton, listSecrets, readLink } from './steps';
+import { decryptLink, getButton, holdRequest, readLink } from './steps';
 
 test('copies a one-time, one-day link to the exact text', async ({ extension, owner }) => {
   const text = '  a=b\n\tp🔑👩‍💻e\u0301 \n';
@@ -64,4 +65,13 @@ test('creates one secret when a lost response is retried', async ({ extension, o
 
   expect(await decryptLink(owner, await readLink(popup))).toBe('hunter2');
   expect(await listSecrets(owner)).toHaveLength(1);
+});
+
+test('disables the fields while the secret is being created', async ({ extension }) => {
+  const popup = await openPopup(extension);
+  await popup.getByLabel('Text or password').fill('hunter2');
+
+  await holdRequest(extension, 'POST', () => getButton(popup, 'Create link').click());
+
+  await expect(popup.getByLabel('Text or password')).toBeDisabled();
 });

@@ -1,13 +1,12 @@
+import { createOrganisation, listSecrets } from '../../support/records';
 import { chooseMenuItem, waitForWindow } from './extension-browser';
 import { expect, test } from './fixtures';
 import {
   abortSecretRequests,
-  createOrganisation,
   decryptLink,
   getButton,
   holdRequest,
   LINK_PATTERN,
-  listSecrets,
   openWebPage,
   readLink,
   startSignIn,

@@ -1,8 +1,8 @@
-import { createResource } from '@ebbkey/api/test/accounts';
 import { decodeBase64Url, decryptContent, deriveAccessToken } from '@ebbkey/crypto';
-import { parseLink, type Policy, type Secret } from '@ebbkey/shared';
+import { parseLink } from '@ebbkey/shared';
 import type { Page, Route } from '@playwright/test';
 import { getBody, openSecret, webCrypto, type TestUser } from '../../support/secrets';
+import { getButton } from '../recipient/secret-page';
 import {
   grantActiveTab,
   openPopup,
@@ -12,9 +12,7 @@ import {
 
 export const LINK_PATTERN = /http:\/\/localhost:\d+\/s\/[\w-]{22}#[\w-]{43}/;
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+export { getButton };
 
 export function readLink(page: Page): Promise<string> {
   return page.getByRole('status', { name: 'Link' }).innerText();
@@ -64,18 +62,6 @@ export async function decryptLink(owner: TestUser, link: string, pin?: string): 
   });
   if (content.type !== 'text') throw new Error(`expected type text, got ${content.type}`);
   return content.text;
-}
-
-export async function listSecrets(owner: TestUser): Promise<Secret[]> {
-  return getBody(await owner.request('GET', '/secrets'), 200).items;
-}
-
-export async function createOrganisation(admin: TestUser, policy: Partial<Policy>): Promise<void> {
-  const organisation = await createResource(admin, '/organisation', { name: 'Acme' });
-  getBody(
-    await admin.request('PUT', '/organisation/policy', { ...organisation.policy, ...policy }),
-    200,
-  );
 }
 
 /** Makes each request with `method` to the secrets routes fail as a lost connection does. */

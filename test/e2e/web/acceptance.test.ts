@@ -1,12 +1,12 @@
 import { sendUpload } from '@ebbkey/api/test/uploads';
 import type { Page } from '@playwright/test';
+import { listSecrets } from '../../support/records';
 import { encryptSecret, listResults, type TestUser } from '../../support/secrets';
 import { recordRequests } from '../../support/traffic';
 import { submitForm } from '../recipient/envelope-page';
 import { getValues, revealLink, submitDigits } from '../recipient/secret-page';
 import { finishEnvelope, startEnvelope } from './envelope-actions';
 import { expect, test } from './fixtures';
-import { listSecrets } from './records';
 import { chooseLargeFile } from './test-files';
 import {
   answerDialog,

@@ -1,4 +1,5 @@
 import { decodeQrCode, readClipboard } from '../../support/page-output';
+import { listSecrets } from '../../support/records';
 import {
   denyClipboard,
   getValues,
@@ -6,7 +7,6 @@ import {
   revealLink,
 } from '../recipient/secret-page';
 import { expect, test } from './fixtures';
-import { listSecrets } from './records';
 import {
   answerDialog,
   createLink,

@@ -6,7 +6,7 @@ import { getButton, getField, getLink, getRadio, getRows, openApp, readLink } fr
 
 const MAX_TAB_COUNT = 15;
 
-async function tabTo(page: Page, target: Locator): Promise<void> {
+async function pressTabUntilFocused(page: Page, target: Locator): Promise<void> {
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
     if (await target.evaluate((element) => element === document.activeElement)) break;
     await page.keyboard.press('Tab');
@@ -17,15 +17,15 @@ async function tabTo(page: Page, target: Locator): Promise<void> {
 test('a secret is created and copied with the keyboard alone', async ({ page, context, owner }) => {
   await context.grantPermissions(['clipboard-write']);
   await openApp(page, owner);
-  await tabTo(page, getLink(page, 'Create your first secret'));
+  await pressTabUntilFocused(page, getLink(page, 'Create your first secret'));
   await page.keyboard.press('Enter');
 
-  await tabTo(page, getField(page, 'Text or password'));
+  await pressTabUntilFocused(page, getField(page, 'Text or password'));
   await page.keyboard.type('hunter2');
-  await tabTo(page, getRadio(page, '1 day'));
+  await pressTabUntilFocused(page, getRadio(page, '1 day'));
   await page.keyboard.press('ArrowLeft');
   await page.keyboard.press('Control+Enter');
-  await tabTo(page, getButton(page, 'Copy link'));
+  await pressTabUntilFocused(page, getButton(page, 'Copy link'));
   await page.keyboard.press('Enter');
 
   await expect(page.getByText('One-time · 1 hour')).toBeVisible();
@@ -35,7 +35,7 @@ test('a secret is created and copied with the keyboard alone', async ({ page, co
 test('the arrow keys move between rows, also after a row is locked', async ({ page, owner }) => {
   for (const title of ['Third', 'Second', 'First']) await createSecret(owner, { title });
   await openApp(page, owner);
-  await tabTo(page, getRows(page).first());
+  await pressTabUntilFocused(page, getRows(page).first());
 
   await page.keyboard.press('ArrowDown');
   await page.keyboard.press('Tab');

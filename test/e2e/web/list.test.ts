@@ -1,6 +1,6 @@
+import { createLabel } from '../../support/records';
 import { createSecret, setSecretState } from '../../support/secrets';
 import { expect, test } from './fixtures';
-import { createLabel } from './records';
 import { expectHeading, getButton, getLink, getRadio, getRows, openApp } from './web-app';
 
 test('a secret created on another device appears without a reload', async ({ page, owner }) => {

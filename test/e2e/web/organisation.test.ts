@@ -1,11 +1,11 @@
-import { createSecret, getSecret, signInTestUser } from '../../support/secrets';
-import { expect, test } from './fixtures';
 import {
   createInvitationLink,
   createMember,
   createOrganisation,
   readInvitationLink,
-} from './records';
+} from '../../support/records';
+import { createSecret, getSecret, signInTestUser } from '../../support/secrets';
+import { expect, test } from './fixtures';
 import {
   answerDialog,
   expectHeading,

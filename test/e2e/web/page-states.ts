@@ -2,6 +2,13 @@
 import type { Page } from '@playwright/test';
 import type { ApiProcess } from '../../support/api-process';
 import {
+  createInvitationLink,
+  createLabel,
+  createMember,
+  createOrganisation,
+  createTemplate,
+} from '../../support/records';
+import {
   createEnvelope,
   createSecret,
   getBody,
@@ -13,13 +20,6 @@ import {
 import { addVirtualAuthenticator } from '../../support/virtual-authenticator';
 import { CREDENTIALS_CONTENT } from '../recipient/secret-page';
 import { finishEnvelope, startEnvelope } from './envelope-actions';
-import {
-  createInvitationLink,
-  createLabel,
-  createMember,
-  createOrganisation,
-  createTemplate,
-} from './records';
 import { createQrPng } from './test-files';
 import {
   answerDialog,

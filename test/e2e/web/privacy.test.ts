@@ -152,12 +152,23 @@ test('the link leaves the document before the back/forward cache stores it', asy
   expect(html).not.toContain(key);
 });
 
-test('markup in a title stays text, and no title reaches the history', async ({ page, owner }) => {
+test('markup in a title stays text', async ({ page, owner }) => {
   const title = '<img src=x onerror=alert(1)>';
   const { id } = await createSecret(owner, { title });
 
   await openApp(page, owner, `/secrets/${id}`);
 
   await expectHeading(page, title);
+});
+
+test('the document title, which the history keeps, omits a secret’s title', async ({
+  page,
+  owner,
+}) => {
+  const { id } = await createSecret(owner, { title: 'Payroll' });
+
+  await openApp(page, owner, `/secrets/${id}`);
+
+  await expectHeading(page, 'Payroll');
   await expect(page).toHaveTitle('Secrets · Ebbkey');
 });

@@ -1,8 +1,8 @@
+import { createLabel, createTemplate } from '../../support/records';
 import { getBody, getSecret } from '../../support/secrets';
 import { addVirtualAuthenticator } from '../../support/virtual-authenticator';
 import { getValues, revealLink } from '../recipient/secret-page';
 import { expect, test } from './fixtures';
-import { createLabel, createTemplate } from './records';
 import {
   answerDialog,
   createLink,

@@ -1,7 +1,7 @@
 // Creates and reads records through the API, for tests that are about something else.
 import type { Label, Policy, Secret, Template, TemplateRequest } from '@ebbkey/shared';
-import type { ApiProcess } from '../../support/api-process';
-import { getBody, signInTestUser, type TestUser } from '../../support/secrets';
+import type { ApiProcess } from './api-process';
+import { getBody, signInTestUser, type TestUser } from './secrets';
 
 export async function listSecrets(user: TestUser): Promise<Secret[]> {
   return getBody(await user.request('GET', '/secrets'), 200).items;

@@ -30,6 +30,13 @@ export async function countContentRows({ database }: TestApi): Promise<typeof NO
   return rows[0];
 }
 
+export async function countBlockedQueries({ database }: TestApi): Promise<number> {
+  const { rows } = await database.$client.query(
+    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+  );
+  return rows.length;
+}
+
 /** Returns every row of every table as text, with `bytea` in hexadecimal. */
 export async function dumpDatabase({ database: { $client } }: TestApi): Promise<string> {
   const tables = await $client.query(`select tablename from pg_tables where schemaname = 'public'`);

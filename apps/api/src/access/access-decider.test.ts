@@ -1,24 +1,16 @@
 // Each test changes the secret between a request's read and its write, as another process could.
-import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { registerSecurityKey } from '../../test/accounts';
 import { listSentCodes } from '../../test/email-codes';
 import { createFileContent, releaseDownload, startDownload } from '../../test/files';
 import { createSecret, listResults, openSecret, type TestSecret } from '../../test/secrets';
-import { useOnlyUser } from '../../test/stored-data';
+import { countBlockedQueries, useOnlyUser } from '../../test/stored-data';
 import { useTestApi, type TestResponse } from '../../test/test-api';
 import { runTransaction } from '../db/database';
 import { lockSecret, unlockSecret } from '../db/secret-locks';
 
 const api = useTestApi();
 const owner = useOnlyUser(api);
-
-async function countBlockedQueries(): Promise<number> {
-  const { rows } = await api.database.execute(
-    sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rows.length;
-}
 
 /** Commits `changes` once the request has read the old state and waits for the row lock. */
 async function sendDuringChanges(
@@ -31,7 +23,7 @@ async function sendDuringChanges(
       await applyChange(transaction, { id, ownerId: owner.id }, api.clock.now());
     }
     const pendingResponse = sendRequest();
-    await expect.poll(countBlockedQueries).toBe(1);
+    await expect.poll(() => countBlockedQueries(api)).toBe(1);
     return { pendingResponse };
   });
   return pendingResponse;

@@ -4,6 +4,7 @@ import type { AppleGrant, Identity } from '../auth/identity';
 import { generateId } from '../tokens';
 import { runTransaction, type Database, type Queryable } from './database';
 import { publishSessionRevocation } from './notifications';
+import { secrets } from './schema/secrets';
 import { users } from './schema/users';
 
 export const userColumns = {
@@ -37,9 +38,12 @@ export async function findUser(database: Queryable, id: string): Promise<User | 
   return user ?? null;
 }
 
-/** Everything that the user owns goes too, by cascade. Returns the Apple grant to revoke, if any. */
+/** Everything that the user owns is deleted too. Returns the Apple grant to revoke, if any. */
 export function deleteUser(database: Database, id: string): Promise<AppleGrant | null> {
   return runTransaction(database, async (transaction) => {
+    // An open locks its secret and then, for its event's foreign key, the user. The cascade would
+    // lock them in the opposite order, and the two could deadlock.
+    await transaction.delete(secrets).where(eq(secrets.ownerId, id));
     const [user] = await transaction
       .delete(users)
       .where(eq(users.id, id))

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import {
   createAdmin,
@@ -9,7 +10,9 @@ import {
 } from '../../test/accounts';
 import { createEnvelope, submitResponse } from '../../test/envelopes';
 import { createSecret, deleteSecret, openSecret } from '../../test/secrets';
+import { countBlockedQueries } from '../../test/stored-data';
 import { useTestApi } from '../../test/test-api';
+import { runTransaction } from '../db/database';
 
 const api = useTestApi();
 
@@ -53,6 +56,20 @@ describe('DELETE /account', () => {
 
     await user.request('DELETE', '/account');
     expect(await countRowsByTable()).toEqual(initialRowCounts);
+  });
+
+  it('does not deadlock with an open, which locks its secret and then the user', async () => {
+    const { id, owner } = await createSecret(await api.signIn());
+
+    const { pendingResponse } = await runTransaction(api.database, async (transaction) => {
+      await transaction.execute(sql`select from secrets where id = ${id} for no key update`);
+      const pendingResponse = owner.request('DELETE', '/account');
+      await expect.poll(() => countBlockedQueries(api)).toBe(1);
+      await transaction.execute(sql`select from users where id = ${owner.id} for key share`);
+      return { pendingResponse };
+    });
+
+    expect((await pendingResponse).status).toBe(204);
   });
 
   it('returns 409 for the last admin of an organisation with members', async () => {

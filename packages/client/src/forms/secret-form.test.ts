@@ -4,6 +4,7 @@ import { NOW_MS } from '../../test/fixtures';
 import {
   createSecretFormValues,
   getTemplateValues,
+  mergeTemplateValues,
   validateSecretForm,
   type SecretFormValues,
 } from './secret-form';
@@ -100,5 +101,38 @@ describe('getTemplateValues', () => {
       maxOpensText: '2',
       protections: { pin: true, email: true, key: false },
     });
+  });
+});
+
+describe('mergeTemplateValues', () => {
+  const defaultValues = getTemplateValues(null, null);
+  const templateValues = getTemplateValues(TEMPLATE, null);
+  const values = { ...createSecretFormValues('text', null), ...templateValues };
+
+  it('keeps protections that the user filled in', () => {
+    const protections = { pin: true, email: true, key: true };
+    const filledValues = {
+      ...values,
+      protections,
+      pin: '4821',
+      email: 'a@example.com',
+      keyIds: ['key'],
+    };
+
+    expect(mergeTemplateValues(filledValues, templateValues, defaultValues)).toMatchObject({
+      protections,
+    });
+  });
+
+  it('keeps an allow list that the user typed', () => {
+    const ipAllowText = '192.0.2.7';
+
+    expect(
+      mergeTemplateValues({ ...values, ipAllowText }, templateValues, defaultValues),
+    ).toMatchObject({ ipAllowText });
+  });
+
+  it('replaces the settings that the previous template made', () => {
+    expect(mergeTemplateValues(values, templateValues, defaultValues)).toEqual(defaultValues);
   });
 });

@@ -90,6 +90,28 @@ export function getTemplateValues(
   };
 }
 
+/**
+ * Returns the settings of `nextTemplate` without dropping what the user entered: a protection that
+ * is on and filled in, or an allow list that did not come from `previousTemplate`.
+ */
+export function mergeTemplateValues(
+  values: SecretFormValues,
+  previousTemplate: TemplateValues,
+  nextTemplate: TemplateValues,
+): TemplateValues {
+  const { protections, pin, email, keyIds, ipAllowText } = values;
+  const typedIpAllowText = ipAllowText === previousTemplate.ipAllowText ? '' : ipAllowText;
+  return {
+    ...nextTemplate,
+    protections: {
+      pin: nextTemplate.protections.pin || (protections.pin && pin !== ''),
+      email: nextTemplate.protections.email || (protections.email && email !== ''),
+      key: nextTemplate.protections.key || (protections.key && keyIds.length > 0),
+    },
+    ipAllowText: nextTemplate.ipAllowText || typedIpAllowText,
+  };
+}
+
 export function addRequiredProtection(
   protections: Protections | undefined,
   policy: Policy | null,

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import {
   createSecretFormValues,
   getTemplateValues,
+  mergeTemplateValues,
   validateSecretForm,
   type SecretFormField,
   type SecretFormValues,
@@ -14,7 +15,7 @@ import { useAccount, usePolicy } from './store-hooks';
 import { useForm, type Form } from './use-form';
 
 export interface SecretForm extends Form<SecretFormValues, SecretFormField> {
-  /** `null` restores the default settings. */
+  /** `null` restores the default settings. Protections that the user filled in stay on. */
   applyTemplate: (template: Template | null) => void;
   /** The uploaded fraction, from 0 to 1, while `isSubmitting`. */
   uploadProgress: number;
@@ -52,9 +53,16 @@ export function useSecretForm(
     if (form.submitError !== null) void account.refreshAccount();
   }, [account, form.submitError]);
 
+  function applyTemplate(template: Template | null): void {
+    const previousTemplate = accountState.templates.find(({ id }) => id === form.values.templateId);
+    const previousValues = getTemplateValues(previousTemplate ?? null, policy);
+    const nextValues = getTemplateValues(template, policy);
+    form.updateValues(mergeTemplateValues(form.values, previousValues, nextValues));
+  }
+
   return {
     ...form,
-    applyTemplate: (template) => form.updateValues(getTemplateValues(template, policy)),
+    applyTemplate,
     uploadProgress,
     cancelUpload: () => uploadControllerRef.current?.abort(),
   };

@@ -21,5 +21,9 @@ export function useTemplateSecretForm(
   const applySettings = useEffectEvent(() => form.applyTemplate(template));
   useEffect(() => applySettings(), [settingsJson]);
 
-  return form;
+  return {
+    ...form,
+    // This form has no switches, so choosing a template is the only way to turn a protection off.
+    applyTemplate: (chosenTemplate) => updateValues(getTemplateValues(chosenTemplate, policy)),
+  };
 }

@@ -1,5 +1,6 @@
 import {
   createNetworkError,
+  getClockOffsetMs,
   type AccessTransport,
   type DownloadRequest,
 } from '@ebbkey/client/open';
@@ -10,6 +11,13 @@ type ChunkHandler = (chunk: Uint8Array, response: Response) => void;
 
 /** Requests to the page's own origin. A failed or stalled connection is a network error. */
 export const fetchTransport: AccessTransport = { postJson, download };
+
+let clockOffsetMs = 0;
+
+/** The current time by the server's clock, as of its last response. */
+export function getServerNowMs(): number {
+  return Date.now() + clockOffsetMs;
+}
 
 async function postJson<ResponseBody>(path: string, body: object): Promise<ResponseBody> {
   const headers = { 'Content-Type': 'application/json' };
@@ -52,6 +60,7 @@ async function fetchChunks(
   const timeout = startIdleTimeout();
   try {
     const response = await fetch(path, { ...init, cache: 'no-store', signal: timeout.signal });
+    clockOffsetMs = getClockOffsetMs(response.headers.get('Date') ?? '');
     // Safari cannot iterate over a ReadableStream with `for await`.
     const reader = response.body?.getReader();
     for (;;) {

@@ -5,13 +5,14 @@ import type { VNode } from 'preact';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
+import { getServerNowMs } from '../http/fetch-transport';
 
 const SUMMARY_ROWS: Record<string, (summary: CheckResponse) => string> = {
   Contains: ({ type, sizeBytes }) =>
     SECRET_TYPE_NAMES[type] + (type === 'file' ? ` · ${formatFileSize(sizeBytes)}` : ''),
   'Can be opened': ({ remainingOpens }) =>
     remainingOpens === 1 ? 'Once' : `${remainingOpens} times`,
-  Expires: ({ expiresAt }) => `In ${formatTimeSpan(Date.parse(expiresAt) - Date.now())}`,
+  Expires: ({ expiresAt }) => `In ${formatTimeSpan(Date.parse(expiresAt) - getServerNowMs())}`,
 };
 
 interface RevealScreenProps {

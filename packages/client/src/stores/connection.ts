@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-
-/** The `Date` header has a resolution of one second and includes latency. */
-const CLOCK_TOLERANCE_MS = 10_000;
+import { getClockOffsetMs } from '../open';
 
 export interface ConnectionState {
   /** True from a lost network or a failed request until the next response. */
@@ -17,7 +15,6 @@ export function createConnectionStore(): ConnectionStore {
 }
 
 export function recordResponse(store: ConnectionStore, dateHeader: string): void {
-  const offsetMs = Date.parse(dateHeader) - Date.now();
-  const clockOffsetMs = Math.abs(offsetMs) > CLOCK_TOLERANCE_MS ? offsetMs : 0;
+  const clockOffsetMs = getClockOffsetMs(dateHeader);
   store.setState({ isOffline: false, clockOffsetMs });
 }

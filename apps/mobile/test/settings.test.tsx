@@ -226,6 +226,18 @@ describe('the template form', () => {
     expect(await screen.findByText(/maximum expiry of 168 hours/)).toBeOnTheScreen();
   });
 
+  it('closes no other screen when a save ends after the user has left', async () => {
+    const resumeRoute = context.server.network.pauseRoute('POST /templates');
+    await pressButton('Save');
+    await pressButton('Back');
+    await findHeading('Templates');
+
+    resumeRoute();
+    await pressButton(/Handover/);
+
+    expect(await findHeading('Edit template')).toBeOnTheScreen();
+  });
+
   it('asks before discarding edits', async () => {
     await pressButton('Back');
 

@@ -25,7 +25,7 @@ import { ErrorText } from '../../components/ErrorText';
 import { LeaveGuard } from '../../components/LeaveGuard';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toast';
-import { useAppNavigation } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
 import { EnvelopeDetails } from './EnvelopeDetails';
 
@@ -35,7 +35,7 @@ interface EnvelopeViewProps {
 }
 
 export function EnvelopeView({ envelope, onOpened }: EnvelopeViewProps): ReactNode {
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { shareSheet } = useServices();
   const { envelopes } = useSession();
   const isOffline = useIsOffline();
@@ -49,7 +49,7 @@ export function EnvelopeView({ envelope, onOpened }: EnvelopeViewProps): ReactNo
   async function deleteEnvelope(): Promise<void> {
     await envelopes.deleteEnvelope(envelope.id);
     showToast({ title: 'Envelope deleted' });
-    navigation.goBack();
+    closeScreen();
   }
 
   const footer = (

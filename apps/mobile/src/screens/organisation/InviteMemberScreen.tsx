@@ -1,20 +1,22 @@
+import { INVITATION_EMAIL_HINT } from '@ebbkey/client';
 import { useInvitationForm } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 
-export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>): ReactNode {
+export function InviteMemberScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const form = useInvitationForm(() => {
     showToast({ title: 'Invitation sent' });
-    navigation.goBack();
+    closeScreen();
   });
   return (
     <FormScreen title="Invite a member" form={form} submitLabel="Send invitation">
       <TextField
         label="Email address"
-        hint="They get a link that works once, for seven days."
+        hint={INVITATION_EMAIL_HINT}
         placeholder="name@example.com"
         keyboardType="email-address"
         autoCapitalize="none"

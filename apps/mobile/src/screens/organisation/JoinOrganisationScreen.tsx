@@ -1,4 +1,4 @@
-import { MEMBERSHIP_EXPLANATION } from '@ebbkey/client';
+import { INVITATION_LINK_HINT, MEMBERSHIP_EXPLANATION } from '@ebbkey/client';
 import { useAction, useIsOffline, useSession } from '@ebbkey/client/react';
 import type { InvitationPreview } from '@ebbkey/shared';
 import Building2 from 'lucide-react-native/icons/building-2';
@@ -9,10 +9,11 @@ import { Screen } from '../../components/Screen';
 import { SecretField } from '../../components/SecretField';
 import { EmptyState } from '../../components/StateViews';
 import { showToast } from '../../components/Toast';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 
 /** Pasting an invitation only shows who sent it. Joining takes a second, explicit step. */
-export function JoinOrganisationScreen({ navigation }: ScreenProps<'JoinOrganisation'>): ReactNode {
+export function JoinOrganisationScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const { previewInvitation, acceptInvitation } = useSession().organisation;
   const isOffline = useIsOffline();
   const [invitationText, setInvitationText] = useState('');
@@ -26,7 +27,7 @@ export function JoinOrganisationScreen({ navigation }: ScreenProps<'JoinOrganisa
     }
     await acceptInvitation(invitationText);
     showToast({ title: `You joined ${preview.organisationName}` });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -53,7 +54,7 @@ export function JoinOrganisationScreen({ navigation }: ScreenProps<'JoinOrganisa
       ) : (
         <SecretField
           label="Invitation link"
-          hint="Paste the link from your invitation email."
+          hint={INVITATION_LINK_HINT}
           multiline
           value={invitationText}
           error={errorMessage}

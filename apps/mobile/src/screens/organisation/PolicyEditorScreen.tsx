@@ -8,14 +8,16 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 
 const PROTECTION_OPTIONS = REQUIRED_PROTECTIONS.map((value) => ({
   value,
   title: PROTECTION_NAMES[value],
 }));
 
-export function PolicyEditorScreen({ navigation, route }: ScreenProps<'PolicyEditor'>): ReactNode {
-  const form = usePolicyForm(route.params.policy, () => navigation.goBack());
+export function PolicyEditorScreen({ route }: ScreenProps<'PolicyEditor'>): ReactNode {
+  const closeScreen = useCloseScreen();
+  const form = usePolicyForm(route.params.policy, closeScreen);
   const { values, errors, updateValues } = form;
   return (
     <FormScreen title="Edit policy" form={form} submitLabel="Save">

@@ -6,12 +6,14 @@ import { Screen } from '../../components/Screen';
 import { ErrorState, LoadingState } from '../../components/StateViews';
 import { showToast } from '../../components/Toast';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { AccessLog } from './AccessLog';
 import { LockButton } from './LockButton';
 import { SecretSettings } from './SecretSettings';
 import { DeletedBanner, SecretStateBanner } from './StateBanners';
 
-export function SecretDetailScreen({ navigation, route }: ScreenProps<'SecretDetail'>): ReactNode {
+export function SecretDetailScreen({ route }: ScreenProps<'SecretDetail'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { secretId } = route.params;
   const { secrets, refreshAll } = useSession();
   const { item: secret, errorMessage } = useSecret(secretId);
@@ -19,7 +21,7 @@ export function SecretDetailScreen({ navigation, route }: ScreenProps<'SecretDet
   async function deleteSecret(): Promise<void> {
     await secrets.deleteSecret(secretId);
     showToast({ title: 'Secret deleted' });
-    navigation.goBack();
+    closeScreen();
   }
 
   function renderContent(): ReactNode {

@@ -4,11 +4,12 @@ import type { WebAuthnJson } from '@ebbkey/shared';
 import type { ReactNode } from 'react';
 import { FormScreen } from '../../components/FormScreen';
 import { TextField } from '../../components/TextField';
-import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { useServices } from '../../services-context';
 import { SharedCheckbox } from './SharedCheckbox';
 
-export function AddSecurityKeyScreen({ navigation }: ScreenProps<'AddSecurityKey'>): ReactNode {
+export function AddSecurityKeyScreen(): ReactNode {
+  const closeScreen = useCloseScreen();
   const { securityKeys, system } = useServices();
   const { instanceUrl } = useSession();
   const canRegisterInApp = securityKeys.supportsInstance(instanceUrl);
@@ -26,7 +27,7 @@ export function AddSecurityKeyScreen({ navigation }: ScreenProps<'AddSecurityKey
       : system.openUrl(formatKeyRegistrationUrl(instanceUrl, registrationToken));
   }
 
-  const form = useSecurityKeyForm(registerKey, () => navigation.goBack());
+  const form = useSecurityKeyForm(registerKey, closeScreen);
   const { values, errors, updateValues } = form;
   return (
     <FormScreen

@@ -9,13 +9,15 @@ import { Section } from '../../components/Section';
 import { TextField } from '../../components/TextField';
 import { NavigateBack } from '../../navigation/NavigateBack';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { SharedCheckbox } from './SharedCheckbox';
 
-export function LabelEditorScreen({ navigation, route }: ScreenProps<'LabelEditor'>): ReactNode {
+export function LabelEditorScreen({ route }: ScreenProps<'LabelEditor'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { labelId } = route.params;
   const { deleteLabel } = useSession().account;
   const label = useAccount().labels.find(({ id }) => id === labelId) ?? null;
-  const form = useLabelForm(label, () => navigation.goBack());
+  const form = useLabelForm(label, closeScreen);
   const { values, errors, updateValues } = form;
 
   if (labelId !== null && label === null) return <NavigateBack />;

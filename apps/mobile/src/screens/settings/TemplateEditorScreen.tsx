@@ -18,17 +18,16 @@ import { MaxOpensField } from '../../components/settings-fields/MaxOpensField';
 import { TextField } from '../../components/TextField';
 import { NavigateBack } from '../../navigation/NavigateBack';
 import type { ScreenProps } from '../../navigation/routes';
+import { useCloseScreen } from '../../navigation/use-close-screen';
 import { SharedCheckbox } from './SharedCheckbox';
 
-export function TemplateEditorScreen({
-  navigation,
-  route,
-}: ScreenProps<'TemplateEditor'>): ReactNode {
+export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): ReactNode {
+  const closeScreen = useCloseScreen();
   const { templateId } = route.params;
   const { deleteTemplate } = useSession().account;
   const { templates, labels } = useAccount();
   const template = templates.find(({ id }) => id === templateId) ?? null;
-  const form = useTemplateForm(template, () => navigation.goBack());
+  const form = useTemplateForm(template, closeScreen);
   const { values, errors, updateValues } = form;
 
   if (templateId !== null && template === null) return <NavigateBack />;

@@ -1,6 +1,7 @@
 import type { Secret } from '@ebbkey/shared';
 import { insertSecret, recordAccess } from '@ebbkey/test/in-memory-server/index';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { Touchable } from '../src/components/Touchable';
 import { SwipeableRow } from '../src/screens/secrets/SwipeableRow';
 import { findHeading, pressButton, renderSignedInApp } from './support/app';
@@ -45,7 +46,7 @@ describe('the detail', () => {
 
   it('offers a removed member no Unlock', async () => {
     await renderDetail({ state: 'locked', lockReason: 'member_removed' });
-    expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Unlock' })).not.toBeOnTheScreen();
   });
 
   it('says when the content was destroyed', async () => {
@@ -62,7 +63,7 @@ describe('locking', () => {
 
     await pressButton('Lock');
     await screen.findByRole('button', { name: 'Locking…' });
-    expect(screen.queryByText(/^Locked/)).toBeNull();
+    expect(screen.queryByText(/^Locked/)).not.toBeOnTheScreen();
 
     resumeRoute();
     expect(await screen.findByText('Locked by you')).toBeOnTheScreen();
@@ -77,7 +78,7 @@ describe('locking', () => {
     ).toBeOnTheScreen();
   });
 
-  it('says that it was too late when the last open came first', async () => {
+  it('reports the open time when the secret is exhausted before the lock', async () => {
     const { id } = await renderDetail();
     const resumeRoute = context.server.network.pauseRoute('PATCH /secrets/:id');
 
@@ -103,7 +104,7 @@ describe('locking', () => {
     expect(screen.getByText('“Lease” may still be opened.')).toBeOnTheScreen();
   });
 
-  it('withdraws the failure once Retry succeeds', async () => {
+  it('closes the failure sheet once Retry succeeds', async () => {
     await renderDetail();
     context.server.network.dropNextResponse('PATCH /secrets/:id');
 
@@ -112,6 +113,20 @@ describe('locking', () => {
 
     await waitFor(() => expect(screen.queryByText('Not locked')).not.toBeOnTheScreen());
     expect(screen.getByText('Locked by you')).toBeOnTheScreen();
+  });
+
+  it('closes the failure sheet, not the screen under it, on Android’s back button', async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await renderDetail();
+    context.server.network.dropNextResponse('PATCH /secrets/:id');
+    await pressButton('Lock');
+    await findHeading('Not locked');
+
+    // Android calls the newest listener first.
+    listenerSpy.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 });
+
+    await waitFor(() => expect(screen.queryByText('Not locked')).not.toBeOnTheScreen());
+    expect(screen.getByText('Access log')).toBeOnTheScreen();
   });
 
   it('locks with the button that a swipe reveals', async () => {
@@ -161,7 +176,7 @@ describe('Lock all', () => {
 });
 
 describe('deleting', () => {
-  it('asks first', async () => {
+  it('requires confirmation', async () => {
     await renderDetail();
     await pressButton('Delete');
     await findHeading('Delete this secret?');

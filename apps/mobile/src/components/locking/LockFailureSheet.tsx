@@ -2,6 +2,7 @@ import { getSecretTitle } from '@ebbkey/client';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { interceptBackButton } from '../../navigation/back-button';
 import { SPACING } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -31,6 +32,7 @@ export function LockFailureSheet({
   const { failureTitle } = LOCK_ACTIONS[action];
   useAnnouncement(`${failureTitle}: ${title}. ${message}`);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => interceptBackButton(onClose), [onClose]);
 
   return (
     <SheetPanel onClose={onClose}>

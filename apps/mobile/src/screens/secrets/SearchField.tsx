@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { BackHandler } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
+import { interceptBackButton } from '../../navigation/back-button';
 
 const DEBOUNCE_MS = 250;
 
@@ -20,15 +20,7 @@ export function SearchField({ onSearch }: SearchFieldProps): ReactNode {
     return () => clearTimeout(timer);
   }, [onSearch, text]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onSearch(undefined);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onSearch]),
-  );
+  useFocusEffect(useCallback(() => interceptBackButton(() => onSearch(undefined)), [onSearch]));
 
   return (
     <TextField

@@ -192,6 +192,16 @@ describe('templates, labels and security keys', () => {
     });
   });
 
+  it('keeps the settings when None is pressed while it is selected', async () => {
+    context.account.templates.push(template);
+    await renderTextForm();
+    await pressRadio('5 min');
+
+    await pressRadio('None');
+
+    expect(screen.getByRole('radio', { name: '5 min' })).toBeChecked();
+  });
+
   it('sends the title and the chosen labels', async () => {
     context.account.labels.push(label);
     await renderTextForm();
@@ -241,7 +251,7 @@ describe('a file upload', () => {
     await pressButton('Cancel upload');
     await screen.findByRole('button', { name: 'Create link', disabled: false });
     expect(screen.getByText('lease.pdf')).toBeOnTheScreen();
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 });
 
@@ -265,7 +275,7 @@ describe('the QR code form', () => {
     onScan(Uint8Array.of(1, 2, 3));
 
     expect(await screen.findByText('QR code added')).toBeOnTheScreen();
-    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   });
 
   it('offers import when the camera is refused', async () => {
@@ -307,7 +317,7 @@ describe('Link ready', () => {
     expect(screen.UNSAFE_getByType(QRCode).props.value).toMatch(LINK_PATTERN);
   });
 
-  it('returns to the list only after a confirmation if the link was not taken', async () => {
+  it('returns to the list only after a confirmation if the link was not copied or shared', async () => {
     await pressButton('Done');
     await pressButton('Leave anyway');
     expect(await findHeading('Secrets')).toBeOnTheScreen();
@@ -324,7 +334,7 @@ describe('Link ready', () => {
     jest.mocked(context.device.services.clipboard.copyText).mockRejectedValue(new Error('denied'));
     await pressButton('Copy');
     expect(await screen.findByText(LINK_PATTERN)).toHaveProp('selectable', true);
-    expect(screen.queryByText('Copied')).toBeNull();
+    expect(screen.queryByText('Copied')).not.toBeOnTheScreen();
   });
 });
 

@@ -15,7 +15,10 @@ export function TemplateSection(): ReactNode {
         <Chip
           label="None"
           isSelected={values.templateId === null}
-          onPress={() => applyTemplate(null)}
+          onPress={() => {
+            // With no template to undo, the defaults would only overwrite the user's own settings.
+            if (values.templateId !== null) applyTemplate(null);
+          }}
         />
         {templates.map((template) => (
           <Chip

@@ -1,4 +1,4 @@
-import { downloadFile } from '@ebbkey/client/browser';
+import { downloadFile, toPickedFile } from '@ebbkey/client/browser';
 import { sanitizeFileName } from '@ebbkey/shared';
 import type { FileService } from '../../src/services';
 
@@ -15,13 +15,7 @@ export function chooseFile(accept = ''): Promise<File | null> {
 export const fileService: FileService = {
   pickFile: async () => {
     const file = await chooseFile();
-    if (file === null) return null;
-    return {
-      fileName: file.name,
-      mimeType: file.type,
-      sizeBytes: file.size,
-      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-    };
+    return file && toPickedFile(file);
   },
   saveFile: (fileName, bytes) => {
     downloadFile({ fileName: sanitizeFileName(fileName), bytes });

@@ -11,7 +11,6 @@ interface CheckboxRowProps {
   detail?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
   /** Dependent fields, shown between the row and its divider. */
   children?: ReactNode;
 }
@@ -21,7 +20,6 @@ export function CheckboxRow({
   detail,
   isChecked,
   onChange,
-  isDisabled,
   children,
 }: CheckboxRowProps): ReactNode {
   const { colors } = useTheme();
@@ -33,7 +31,6 @@ export function CheckboxRow({
         aria-label={title}
         aria-checked={isChecked}
         accessibilityHint={detail}
-        disabled={isDisabled}
         onPress={() => onChange(!isChecked)}
         style={rowStyles.row}
       >

@@ -22,7 +22,6 @@ interface ChipProps {
   role?: 'radio' | 'checkbox';
   /** A label's colour. */
   swatchColor?: string;
-  isDisabled?: boolean;
 }
 
 export function Chip({
@@ -31,17 +30,10 @@ export function Chip({
   onPress,
   role = 'radio',
   swatchColor,
-  isDisabled,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      role={role}
-      aria-checked={isSelected}
-      disabled={isDisabled}
-      onPress={onPress}
-      style={styles.touchTarget}
-    >
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {swatchColor !== undefined && <ColorSwatch color={swatchColor} />}
         <Text

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 
-export function Logo({ size = 104 }: { size?: number }): ReactNode {
+const LOGO_SIZE = 104;
+
+export function Logo(): ReactNode {
   const { colors } = useTheme();
   return (
-    <Svg width={size} height={size} viewBox="0 0 64 64" aria-hidden>
+    <Svg width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 64 64" aria-hidden>
       <Path d={LOGO_PATH} fill={colors.accentText} />
     </Svg>
   );

@@ -10,7 +10,6 @@ interface TextButtonProps {
   onPress: () => void;
   variant?: TextVariant;
   color?: ColorName;
-  isDisabled?: boolean;
 }
 
 /** An inline action that is as wide as its label, such as "Generate password". */
@@ -19,10 +18,9 @@ export function TextButton({
   onPress,
   variant = 'captionStrong',
   color = 'accentText',
-  isDisabled,
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable onPress={onPress} disabled={isDisabled} style={styles.button}>
+    <Touchable onPress={onPress} style={styles.button}>
       <Text variant={variant} color={color}>
         {label}
       </Text>

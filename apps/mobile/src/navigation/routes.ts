@@ -6,7 +6,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 /** React Navigation needs an implicit index signature, which a mapped type has and an interface lacks. */
-export type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
+type ParamList<Routes> = { [Name in keyof Routes]: Routes[Name] };
 
 export type SignedOutParams = ParamList<{
   SignIn: undefined;

@@ -1,8 +1,7 @@
-import type { KeyValueStore } from '@ebbkey/client';
+import { RESPONSE_NOTIFICATION_TITLE, type KeyValueStore } from '@ebbkey/client';
 import type { PermissionStatus, PushService } from '../services';
 import { createTapBuffer } from './tap-buffer';
 
-const NOTIFICATION_TITLE = 'An envelope has a new response';
 const DEVICE_TOKEN_KEY = 'ebbkey.v1.push.device-token';
 const PERMISSION_REQUESTED_KEY = 'ebbkey.v1.push.permission-requested';
 
@@ -64,7 +63,10 @@ export function createPushService(dependencies: PushDependencies): PushService {
 
       const notifiedKey = `ebbkey.v1.push.notified.${deviceToken}.${envelopeId}`;
       if ((await store.getItem(notifiedKey)) !== null) return;
-      await notificationCenter.displayNotification({ id: envelopeId, title: NOTIFICATION_TITLE });
+      await notificationCenter.displayNotification({
+        id: envelopeId,
+        title: RESPONSE_NOTIFICATION_TITLE,
+      });
       await store.setItem(notifiedKey, 'true');
     });
   }

@@ -7,7 +7,6 @@ import { IconButton } from '../IconButton';
 import { TextField } from '../TextField';
 
 interface MaxOpensFieldProps {
-  label?: string;
   value: string;
   onChangeText: (text: string) => void;
   hint?: string;
@@ -15,21 +14,18 @@ interface MaxOpensFieldProps {
 }
 
 /** A number of opens, typed or stepped between 1 and the policy's limit. */
-export function MaxOpensField({
-  label = 'Maximum opens',
-  ...fieldProps
-}: MaxOpensFieldProps): ReactNode {
+export function MaxOpensField(fieldProps: MaxOpensFieldProps): ReactNode {
   const limit = getMaxOpens(usePolicy());
-  const openCount = Number.parseInt(fieldProps.value, 10) || 0;
+  const maxOpens = Number.parseInt(fieldProps.value, 10) || 0;
 
-  function stepCount(step: number): void {
-    fieldProps.onChangeText(String(Math.min(Math.max(openCount + step, 1), limit)));
+  function stepMaxOpens(step: number): void {
+    fieldProps.onChangeText(String(Math.min(Math.max(maxOpens + step, 1), limit)));
   }
 
   return (
     <TextField
       {...fieldProps}
-      label={label}
+      label="Maximum opens"
       keyboardType="number-pad"
       selectTextOnFocus
       accessory={
@@ -37,14 +33,14 @@ export function MaxOpensField({
           <IconButton
             icon={Minus}
             label="Fewer opens"
-            isDisabled={openCount <= 1}
-            onPress={() => stepCount(-1)}
+            isDisabled={maxOpens <= 1}
+            onPress={() => stepMaxOpens(-1)}
           />
           <IconButton
             icon={Plus}
             label="More opens"
-            isDisabled={openCount >= limit}
-            onPress={() => stepCount(1)}
+            isDisabled={maxOpens >= limit}
+            onPress={() => stepMaxOpens(1)}
           />
         </>
       }

@@ -1,3 +1,4 @@
+import { ONE_TIME_HINT } from '@ebbkey/client';
 import type { ReactNode } from 'react';
 import { CheckboxRow } from '../../components/CheckboxRow';
 import { Section } from '../../components/Section';
@@ -10,7 +11,7 @@ export function OpensSection(): ReactNode {
     <Section label="Opens" hasRows>
       <CheckboxRow
         title="One-time"
-        detail="Destroyed after the first view"
+        detail={ONE_TIME_HINT}
         isChecked={values.isOneTime}
         onChange={(isOneTime) => updateValues({ isOneTime })}
       >

@@ -1,3 +1,4 @@
+import { NEW_ORGANISATION_HINT } from '@ebbkey/client';
 import { useAccount, useOrganisationForm } from '@ebbkey/client/react';
 import type { ReactNode } from 'react';
 import { FormScreen } from '../../components/FormScreen';
@@ -13,7 +14,7 @@ export function CreateOrganisationScreen(): ReactNode {
     <FormScreen title="New organisation" form={form} submitLabel="Create">
       <TextField
         label="Name"
-        hint="You become its first admin."
+        hint={NEW_ORGANISATION_HINT}
         value={form.values.name}
         error={form.errors.name}
         onChangeText={(name) => form.updateValues({ name })}

@@ -1,4 +1,4 @@
-import { ACCESS_RESULT_TEXTS, formatEventTime } from '@ebbkey/client';
+import { ACCESS_RESULT_TEXTS, EMPTY_ACCESS_LOG_MESSAGE, formatEventTime } from '@ebbkey/client';
 import { useAccessLog } from '@ebbkey/client/react';
 import type { AccessEvent } from '@ebbkey/shared';
 import type { ReactElement, ReactNode } from 'react';
@@ -31,7 +31,7 @@ export function AccessLog({ secretId, children }: AccessLogProps): ReactNode {
       emptyState={
         <View style={rowStyles.row}>
           <Text color="textMuted" style={rowStyles.text}>
-            Nobody has tried to open it.
+            {EMPTY_ACCESS_LOG_MESSAGE}
           </Text>
         </View>
       }

@@ -1,4 +1,4 @@
-import { canEditItem } from '@ebbkey/client';
+import { canEditItem, LABELS_EXPLANATION } from '@ebbkey/client';
 import { useAccount } from '@ebbkey/client/react';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -15,7 +15,7 @@ export function LabelsScreen({ navigation }: ScreenProps<'Labels'>): ReactNode {
     <ItemListScreen
       title="Labels"
       icon={Tag}
-      explanation="Group your secrets and filter the list. Recipients never see labels."
+      explanation={LABELS_EXPLANATION}
       addLabel="New label"
       onAdd={() => openEditor(null)}
     >

@@ -22,6 +22,8 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'String', 'Symbol'],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file also compiles the modules that React Native loads lazily.

@@ -1,30 +1,15 @@
 // The account, security key and organisation screens against the real API.
-import { randomUUID } from 'node:crypto';
 import { createSoftwareAuthenticator } from '@ebbkey/api/test/software-authenticator';
-import { startApiProcess, type ApiProcess } from '@ebbkey/test/support/api-process';
 import { createSecret, getBody, signInTestUser, type TestUser } from '@ebbkey/test/support/secrets';
 import { screen, waitFor } from '@testing-library/react-native';
+import { setUpApiContext } from './support/api-context';
 import { enterText, findHeading, pressButton, pressRadio, renderSignedInApp } from './support/app';
 import { openLink } from './support/open-link';
-import { createTestDevice, type TestDevice } from './support/test-device';
 
-let api: ApiProcess;
-let user: TestUser;
-let device: TestDevice;
-
-beforeAll(async () => {
-  api = await startApiProcess();
-});
-afterAll(() => api.stop());
-
-beforeEach(async () => {
-  const accountName = randomUUID();
-  user = await signInTestUser(api, accountName);
-  device = createTestDevice(api.origin, accountName);
-});
+const context = setUpApiContext();
 
 async function openSettings(rowName: RegExp) {
-  await renderSignedInApp(device);
+  await renderSignedInApp(context.device);
   await pressButton(/Settings/);
   await pressButton(rowName);
 }
@@ -34,7 +19,7 @@ async function createOrganisation(admin: TestUser) {
 }
 
 async function readInvitationLink(email: string) {
-  const message = (await api.getMail()).findLast(({ to }) => to === email);
+  const message = (await context.api.getMail()).findLast(({ to }) => to === email);
   return /http\S+#[\w-]{43}/.exec(message?.text ?? '')?.[0] ?? '';
 }
 
@@ -56,7 +41,7 @@ describe('the account', () => {
   beforeEach(() => openSettings(/^Account/));
 
   it('clears the session of the keyboard at sign-out', async () => {
-    const clearSession = jest.mocked(device.services.keyboard.clearSession).mockClear();
+    const clearSession = jest.mocked(context.device.services.keyboard.clearSession).mockClear();
 
     await pressButton('Sign out');
 
@@ -69,23 +54,23 @@ describe('the account', () => {
     await pressButton('Sign them out');
 
     await screen.findByText('Signed out 1 other device');
-    expect((await user.request('GET', '/account')).status).toBe(401);
+    expect((await context.user.request('GET', '/account')).status).toBe(401);
   });
 
   it('returns to Sign-in when another device signs this one out', async () => {
-    await user.request('DELETE', '/auth/other-sessions');
+    await context.user.request('DELETE', '/auth/other-sessions');
 
     expect(await screen.findByText('You were signed out. Sign in again.')).toBeOnTheScreen();
   });
 
   it('destroys its secrets when it is deleted', async () => {
-    const { link } = await createSecret(user);
+    const { link } = await createSecret(context.user);
 
     await pressButton(/^Delete account/);
     await pressButton('Delete my account');
 
     await screen.findByText('Continue with Google');
-    await expect(openLink(api, link)).rejects.toThrow('Expired or already opened');
+    await expect(openLink(context.api, link)).rejects.toThrow('Expired or already opened');
   });
 });
 
@@ -98,8 +83,10 @@ describe('security keys', () => {
   }
 
   function connectAuthenticator() {
-    const { createCredential } = createSoftwareAuthenticator(api.origin);
-    device.services.securityKeys.createCredential = jest.fn().mockImplementation(createCredential);
+    const { createCredential } = createSoftwareAuthenticator(context.api.origin);
+    context.device.services.securityKeys.createCredential = jest
+      .fn()
+      .mockImplementation(createCredential);
   }
 
   it('registers a key on the phone', async () => {
@@ -123,19 +110,21 @@ describe('security keys', () => {
   it('shows no error when the user cancels the system prompt', async () => {
     await submitKeyForm();
 
-    await waitFor(() => expect(device.services.securityKeys.createCredential).toHaveBeenCalled());
+    await waitFor(() =>
+      expect(context.device.services.securityKeys.createCredential).toHaveBeenCalled(),
+    );
     await screen.findByRole('button', { name: 'Register key', disabled: false });
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('continues in the system browser on a company instance', async () => {
-    jest.mocked(device.services.securityKeys.supportsInstance).mockReturnValue(false);
+    jest.mocked(context.device.services.securityKeys.supportsInstance).mockReturnValue(false);
 
     await submitKeyForm('Continue in browser');
 
     await findHeading('Security keys');
-    expect(device.services.system.openUrl).toHaveBeenCalledWith(
-      expect.stringMatching(`^${api.origin}/app/register-key#[\\w-]{43}$`),
+    expect(context.device.services.system.openUrl).toHaveBeenCalledWith(
+      expect.stringMatching(`^${context.api.origin}/app/register-key#[\\w-]{43}$`),
     );
   });
 });
@@ -165,14 +154,14 @@ describe('a user without an organisation', () => {
 
   describe('with a pasted invitation', () => {
     beforeEach(async () => {
-      const admin = await signInTestUser(api);
+      const admin = await signInTestUser(context.api);
       await createOrganisation(admin);
-      await pasteInvitation(` ${await inviteUser(admin, user)}\n`);
+      await pasteInvitation(` ${await inviteUser(admin, context.user)}\n`);
       await findHeading('Join Example Ltd?');
     });
 
     it('has not joined before accepting', async () => {
-      expect((await fetchAccount(user)).organisation).toBeNull();
+      expect((await fetchAccount(context.user)).organisation).toBeNull();
     });
 
     it('joins as a member, without the admin screens', async () => {
@@ -197,9 +186,9 @@ describe('an admin', () => {
   let member: TestUser;
 
   beforeEach(async () => {
-    member = await signInTestUser(api);
-    await createOrganisation(user);
-    await addMember(user, member);
+    member = await signInTestUser(context.api);
+    await createOrganisation(context.user);
+    await addMember(context.user, member);
     await openSettings(/^Organisation/);
   });
 
@@ -240,7 +229,7 @@ describe('an admin', () => {
   });
 
   it('is told why the last admin cannot become a member', async () => {
-    await openMember(user);
+    await openMember(context.user);
 
     await pressRadio(/^Member/);
 

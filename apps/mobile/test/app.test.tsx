@@ -24,7 +24,7 @@ describe('the app-switcher cover', () => {
 
   it('disappears when the app is active again', () => {
     emitAppState('active');
-    expect(screen.queryByRole('img', { name: 'Ebbkey' })).toBeNull();
+    expect(screen.queryByRole('img', { name: 'Ebbkey' })).not.toBeOnTheScreen();
   });
 });
 

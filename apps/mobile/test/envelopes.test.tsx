@@ -1,18 +1,11 @@
 // The phone's screens against the real API. Acceptance check 9 submits in Chromium.
-import { randomUUID } from 'node:crypto';
 import { generateRandomBytes, type SecretContent } from '@ebbkey/crypto';
 import { parseLink } from '@ebbkey/shared';
-import { startApiProcess, type ApiProcess } from '@ebbkey/test/support/api-process';
 import { getChromiumLaunchOptions } from '@ebbkey/test/support/chromium';
-import {
-  createEnvelope,
-  getBody,
-  signInTestUser,
-  submitResponse,
-  type TestUser,
-} from '@ebbkey/test/support/secrets';
+import { createEnvelope, getBody, submitResponse } from '@ebbkey/test/support/secrets';
 import { screen, waitFor } from '@testing-library/react-native';
-import { chromium, type Browser, type Page } from 'playwright-core';
+import { chromium, type Browser } from 'playwright-core';
+import { setUpApiContext } from './support/api-context';
 import {
   enterText,
   findHeading,
@@ -22,29 +15,20 @@ import {
   renderSignedInApp,
   restartApp,
 } from './support/app';
-import { createTestDevice, type TestDevice } from './support/test-device';
 
 const NOTE = 'The router password, please';
 const PASSWORD = 't7#Lq0O-vexing';
 
-let api: ApiProcess;
+const context = setUpApiContext();
 let browser: Browser;
-let user: TestUser;
-let device: TestDevice;
 
 beforeAll(async () => {
-  [api, browser] = await Promise.all([
-    startApiProcess(),
-    chromium.launch(getChromiumLaunchOptions()),
-  ]);
+  browser = await chromium.launch(getChromiumLaunchOptions());
 });
-afterAll(() => Promise.all([browser.close(), api.stop()]));
+afterAll(() => browser.close());
 
 beforeEach(async () => {
-  const accountName = randomUUID();
-  user = await signInTestUser(api, accountName);
-  device = createTestDevice(api.origin, accountName);
-  await renderSignedInApp(device);
+  await renderSignedInApp(context.device);
   await pressButton(/Envelopes/);
 });
 
@@ -57,7 +41,7 @@ async function createEnvelopeLink({ kindName = 'Password', maxOpens = '3' } = {}
   await pressButton('Copy');
   await pressButton('Done');
   await findHeading('Envelopes');
-  return getCopiedText(device);
+  return getCopiedText(context.device);
 }
 
 /** Each page has its own context, like a private window. */
@@ -76,7 +60,10 @@ async function submitContent(
 ) {
   const parsedLink = parseLink('envelope', link);
   if (parsedLink.status !== 'valid') throw new Error(`link is ${parsedLink.status}: ${link}`);
-  await submitResponse({ id: parsedLink.id, publicKey: parsedLink.key, owner: user }, content);
+  await submitResponse(
+    { id: parsedLink.id, publicKey: parsedLink.key, owner: context.user },
+    content,
+  );
 }
 
 async function approveResponse() {
@@ -86,19 +73,21 @@ async function approveResponse() {
 }
 
 async function fetchEnvelope() {
-  return getBody(await user.request('GET', '/envelopes'), 200).items[0];
+  return getBody(await context.user.request('GET', '/envelopes'), 200).items[0];
 }
 
 describe('a password submitted in Chromium', () => {
   beforeEach(async () => {
     await submitInBrowser(await createEnvelopeLink());
-    await waitFor(() => expect(device.push.notifications).not.toEqual([]));
+    await waitFor(() => expect(context.device.push.notifications).not.toEqual([]));
   });
 
   it('acceptance check 9: one notification arrives, with the id and a generic title', async () => {
     const { id } = await fetchEnvelope();
 
-    expect(device.push.notifications).toEqual([{ id, title: expect.not.stringContaining(NOTE) }]);
+    expect(context.device.push.notifications).toEqual([
+      { id, title: expect.not.stringContaining(NOTE) },
+    ]);
   });
 
   it('acceptance check 9: approval shows the password', async () => {
@@ -115,7 +104,7 @@ describe('a password submitted in Chromium', () => {
     await waitFor(() => expect(screen.queryByText('Approve')).not.toBeOnTheScreen());
     const { id, state } = await fetchEnvelope();
     expect(state).toBe('rejected');
-    expect((await user.request('POST', `/envelopes/${id}/approve`)).status).toBe(409);
+    expect((await context.user.request('POST', `/envelopes/${id}/approve`)).status).toBe(409);
   });
 });
 
@@ -123,14 +112,14 @@ describe('a pending response', () => {
   beforeEach(async () => submitContent(await createEnvelopeLink()));
 
   it('opens the envelope when its notification is tapped', async () => {
-    device.push.tapNotification((await fetchEnvelope()).id);
+    context.device.push.tapNotification((await fetchEnvelope()).id);
 
     expect(await screen.findByText('A response is waiting')).toBeOnTheScreen();
   });
 
   it('can be viewed again after a restart', async () => {
     await approveResponse();
-    restartApp(device);
+    restartApp(context.device);
 
     await pressButton(/Envelopes/);
     await pressButton(/^Submitted/);
@@ -150,7 +139,7 @@ describe('an approved response', () => {
     await pressButton('Copy Password');
 
     expect(screen.queryByText(PASSWORD)).not.toBeOnTheScreen();
-    expect(getCopiedText(device)).toBe(PASSWORD);
+    expect(getCopiedText(context.device)).toBe(PASSWORD);
   });
 
   it('saves a file with its name and bytes', async () => {
@@ -161,7 +150,7 @@ describe('an approved response', () => {
 
     await pressButton('Save');
 
-    expect(device.services.files.saveFile).toHaveBeenCalledWith('lease.pdf', bytes);
+    expect(context.device.services.files.saveFile).toHaveBeenCalledWith('lease.pdf', bytes);
   });
 
   describe('after its last open', () => {
@@ -177,14 +166,16 @@ describe('an approved response', () => {
     });
 
     it('has no private key left on the device', () => {
-      expect([...device.platform.secureStore.entries.keys()]).toEqual(['ebbkey.v1.session']);
+      expect([...context.device.platform.secureStore.entries.keys()]).toEqual([
+        'ebbkey.v1.session',
+      ]);
     });
   });
 });
 
 describe('the private key', () => {
   it('is required before Approve, and the device that holds it is named', async () => {
-    await submitResponse(await createEnvelope(user, { deviceName: 'Firefox' }));
+    await submitResponse(await createEnvelope(context.user, { deviceName: 'Firefox' }));
 
     await pressButton(/^Submitted/);
 
@@ -208,7 +199,7 @@ describe('the private key', () => {
 
 describe('the Envelopes tab', () => {
   it('shows a banner when notifications are refused', async () => {
-    device.push.acceptsPrompt = false;
+    context.device.push.acceptsPrompt = false;
 
     await createEnvelopeLink();
 
@@ -229,7 +220,7 @@ describe('the Envelopes tab', () => {
     await pressButton(new RegExp(NOTE));
     await pressButton('Share link');
 
-    expect(device.services.shareSheet.shareText).toHaveBeenCalledWith(link);
+    expect(context.device.services.shareSheet.shareText).toHaveBeenCalledWith(link);
   });
 
   it('deletes an envelope after confirmation', async () => {

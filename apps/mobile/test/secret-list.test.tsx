@@ -107,7 +107,7 @@ describe('with two secrets', () => {
     await pressButton('Continue with Google');
 
     await findHeading('Secrets');
-    expect(screen.queryByText('Database')).toBeNull();
+    expect(screen.queryByText('Database')).not.toBeOnTheScreen();
   });
 
   describe('offline', () => {
@@ -142,7 +142,7 @@ describe('with two secrets', () => {
       context.account.secrets.pop();
       setConnected(context, true);
       await waitForTitles(['Database']);
-      expect(screen.queryByText('Offline')).toBeNull();
+      expect(screen.queryByText('Offline')).not.toBeOnTheScreen();
     });
   });
 });
@@ -154,7 +154,7 @@ it('offers Retry, not the empty state, when the first load fails', async () => {
   resumeRoute();
 
   await screen.findByRole('button', { name: 'Retry' });
-  expect(screen.queryByText('No secrets yet')).toBeNull();
+  expect(screen.queryByText('No secrets yet')).not.toBeOnTheScreen();
 });
 
 it('requests the next page after the last row of the first', async () => {

@@ -1,13 +1,6 @@
 import { REQUEST_TIMEOUT_MS, SESSION_STORAGE_KEY } from '@ebbkey/client';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  enterText,
-  findHeading,
-  pressButton,
-  renderApp,
-  renderSignedInApp,
-  restartApp,
-} from './support/app';
+import { enterText, findHeading, pressButton, renderApp, restartApp } from './support/app';
 import { setUpInMemoryContext } from './support/in-memory-context';
 
 const context = setUpInMemoryContext();
@@ -57,7 +50,7 @@ describe('Google and Apple', () => {
     await pressButton('Continue with Google');
 
     await screen.findByRole('button', { name: 'Continue with Google', busy: false });
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('shows the refusal of an identity token inline', async () => {
@@ -114,7 +107,11 @@ describe('Company instance', () => {
 });
 
 describe('the session', () => {
-  beforeEach(() => renderSignedInApp(context.device));
+  beforeEach(async () => {
+    renderApp(context.device);
+    await pressButton('Continue with Google');
+    await findHeading('Secrets');
+  });
 
   it('keeps its token in the secure store only', () => {
     const { secureStore, cacheStore } = context.device.platform;

@@ -1,3 +1,4 @@
+import { createClient } from '@ebbkey/client';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
@@ -17,9 +18,11 @@ export function renderApp({ services }: TestDevice) {
   );
 }
 
+/** Stores a session first, which is faster than rendering Sign-in. */
 export async function renderSignedInApp(device: TestDevice) {
+  const { platform, signIn } = device.services;
+  await createClient(platform).signInWithIdentityToken('google', signIn.google);
   renderApp(device);
-  await pressButton('Continue with Google');
   await findHeading('Secrets');
 }
 

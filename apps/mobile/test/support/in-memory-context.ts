@@ -5,7 +5,7 @@ import {
 } from '@ebbkey/test/in-memory-server/index';
 import { createTestDevice, type TestDevice } from './test-device';
 
-export interface InMemoryContext {
+interface InMemoryContext {
   server: InMemoryServer;
   /** The server's records of the account that `device` signs in to. */
   account: AccountRecord;

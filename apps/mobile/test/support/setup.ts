@@ -16,4 +16,6 @@ afterEach(async () => {
   // A toast that is unmounted while it slides in starts a timer that nothing clears.
   hideMessage();
   await cleanupAsync();
+  // React Native's mocks record their calls, which would retain every rendered tree.
+  jest.clearAllMocks();
 });

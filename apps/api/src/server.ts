@@ -3,7 +3,7 @@ import fastifyMultipart from '@fastify/multipart';
 import fastifyWebsocket from '@fastify/websocket';
 import { SECONDS_PER_HOUR } from '@ebbkey/shared';
 import Fastify, { type FastifyPluginAsync } from 'fastify';
-import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { ApiDependencies, ApiServer } from './dependencies';
 import { setDefaultHeaders } from './http/default-headers';
 import { ignoreEmptyBodyType } from './http/empty-body';
@@ -11,6 +11,7 @@ import { handleError, handleRouterError } from './http/error-handler';
 import { createNotFoundError } from './http/http-error';
 import { createLoggingOptions } from './http/logging';
 import { addRequestGuard } from './http/request-guard';
+import { compileSerializer } from './http/serialization';
 import { discardUnreadBody } from './http/unread-body';
 import { compileValidator } from './http/validation';
 import { accessRoutes } from './routes/access';
@@ -45,7 +46,7 @@ export async function createApiServer(dependencies: ApiDependencies): Promise<Ap
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(compileValidator);
-  server.setSerializerCompiler(serializerCompiler);
+  server.setSerializerCompiler(compileSerializer);
   server.decorateReply('errorCode');
   server.setErrorHandler(handleError);
   server.setNotFoundHandler((request, reply) => {

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 /** Returns 16 random bytes as base64url. */
 export function generateId(): string {
@@ -12,7 +12,7 @@ export function generateToken(): string {
 
 /** Returns the SHA-256 of `token`. A random token needs no salt or slow hash. */
 export function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+  return hash('sha256', token, 'buffer');
 }
 
 /** Compares two hashes of equal length in constant time. */

@@ -64,7 +64,7 @@ async function commitDecision<Response>(
     if (snapshot === null) return UNKNOWN_LINK_DENIAL;
 
     // The read may have waited for a connection, so expiry is judged by the time after it.
-    const context = { ...snapshot, dependencies, address, now: clock.now() };
+    const context = { dependencies, address, now: clock.now(), ...snapshot };
     const decision = await runChecks(context);
     if (decision.write === null) return decision;
     if (await commitAccessWrite(database, context, decision.write)) return decision;

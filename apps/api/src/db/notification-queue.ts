@@ -1,9 +1,13 @@
 // A transaction that notifies holds a server-wide lock until its commit reaches the disk, so such
 // writes commit one at a time. Creates and opens are too frequent for that, and notify afterwards.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from './database';
 import { NOTIFICATION_CHANNEL, type ChannelMessage } from './notifications';
 import type { SecretRow } from './secrets';
+
+/** The first change is sent at once. Those that follow within this time share one statement. */
+const BATCH_INTERVAL_MS = 25;
 
 /** A database has an entry while a batch is being sent. The entry collects the next batch. */
 const queuedPayloads = new WeakMap<Database, string[]>();
@@ -18,7 +22,7 @@ const getNotifyStatement = definePreparedQuery((database) =>
 /** Reports a committed change in the background. */
 export function queueSecretChange(
   database: Database,
-  { id, ownerId, envelopeId }: SecretRow,
+  { id, ownerId, envelopeId }: Pick<SecretRow, 'id' | 'ownerId' | 'envelopeId'>,
 ): void {
   const message: ChannelMessage = { userId: ownerId, type: 'secret', id, envelopeId };
   const payloads = queuedPayloads.get(database);
@@ -33,6 +37,7 @@ async function sendUntilEmpty(database: Database, payloads: string[]): Promise<v
     await getNotifyStatement(database)
       .execute({ payloads: payloads.splice(0) })
       .catch(() => undefined);
+    await sleep(BATCH_INTERVAL_MS);
   }
   queuedPayloads.delete(database);
 }

@@ -18,7 +18,7 @@ export function isOwnedSecret({ id, ownerId }: OwnedId): SQL | undefined {
   return and(eq(secrets.id, id), eq(secrets.ownerId, ownerId));
 }
 
-export function toSecret(row: SecretRow, now: Date): Secret {
+export function toSecret(row: Pick<SecretRow, keyof Secret>, now: Date): Secret {
   const state = getCurrentState(row, now);
   return {
     id: row.id,

@@ -12,7 +12,7 @@ import { assertOwnedIds } from '../auth/permissions';
 import { addSeconds } from '../clock';
 import type { ReceivedBody } from '../db/ciphertexts';
 import { insertSecret, type NewSecret } from '../db/secret-insertion';
-import { findSecretByAccessToken, toSecret } from '../db/secrets';
+import { findSecretByAccessToken } from '../db/secrets';
 import type { Session } from '../db/sessions';
 import type { ApiDependencies, RoutePlugin } from '../dependencies';
 import { createIdempotently } from '../http/idempotent-create';
@@ -73,12 +73,8 @@ async function createSecret(
   return receiveBody(
     dependencies,
     { type: settings.type, source, ownerId: session.userId, uploader: 'owner' },
-    async (body) => {
-      // A preset lifetime starts when the upload ends, so a slow upload does not shorten it.
-      const now = clock.now();
-      const row = await insertSecret(database, toNewSecret(session.userId, settings, body, now));
-      return row && toSecret(row, now);
-    },
+    // A preset lifetime starts when the upload ends, so a slow upload does not shorten it.
+    (body) => insertSecret(database, toNewSecret(session.userId, settings, body, clock.now())),
   );
 }
 
@@ -117,6 +113,7 @@ function toNewSecret(
     maxOpens: settings.maxOpens,
     createdAt: now,
     expiresAt: addSeconds(now, getExpirySeconds(settings, now.getTime())),
+    ciphertextId: generateId(),
     header: settings.ciphertextHeader,
     ...body,
   };

@@ -2,6 +2,7 @@ import { SECONDS_PER_HOUR } from '@ebbkey/shared';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { addSeconds } from '../clock';
 import { hashToken } from '../tokens';
+import { defineBatchedRead } from './batched-read';
 import { definePreparedQuery, type Queryable } from './database';
 import { emailCodes, recipientTokens, type RecordedResult } from './schema/access';
 import { ciphertexts } from './schema/ciphertexts';
@@ -27,9 +28,25 @@ export interface AccessSnapshot {
   resultCounts: ResultCounts;
 }
 
+interface SnapshotKey {
+  secretId: string;
+  tokenHash: Buffer;
+  network: string;
+  windowStart: string;
+}
+
+/** One row per {@link SnapshotKey} of a batch. */
+const requests = sql`unnest(
+  ${placeholder('secretIds')}::text[], ${placeholder('tokenHashes')}::bytea[],
+  ${placeholder('networks')}::text[], ${placeholder('windowStarts')}::timestamptz[]
+) with ordinality as request (secret_id, token_hash, network, window_start)`;
+
+/** The joins imply this. Stating it keeps every plan from reading a whole table. */
+const anyRequestedId = sql`any(${placeholder('secretIds')})`;
+
 const isKnownToken = sql`(
-  ${secrets.accessTokenHash} = ${placeholder('tokenHash')}
-  or ${placeholder('tokenHash')} in (
+  ${secrets.accessTokenHash} = request.token_hash
+  or request.token_hash in (
     select token_hash from recipient_tokens where ciphertext_id = ${ciphertexts.id}
   )
 )`;
@@ -37,40 +54,49 @@ const isKnownToken = sql`(
 const getSnapshotStatement = definePreparedQuery((database) =>
   database
     .select({
+      requestIndex: sql<number>`request.ordinality::int - 1`,
       secret: secrets,
       ciphertext: ciphertexts,
       resultCounts: sql<ResultCounts>`(
         select coalesce(json_object_agg(result, event_count), '{}') from (
           select result, count(*) as event_count from access_events
-          where secret_id = ${secrets.id} and network = ${placeholder('network')}
-            and at > ${placeholder('windowStart')}
+          where secret_id = ${secrets.id} and network = request.network
+            and at > request.window_start
           group by result
         ) as results
       )`,
     })
-    .from(secrets)
-    .leftJoin(ciphertexts, eq(ciphertexts.secretId, secrets.id))
-    .where(and(eq(secrets.id, placeholder('secretId')), isKnownToken))
+    .from(requests)
+    .innerJoin(secrets, eq(secrets.id, sql`request.secret_id`))
+    .leftJoin(
+      ciphertexts,
+      and(eq(ciphertexts.secretId, secrets.id), eq(ciphertexts.secretId, anyRequestedId)),
+    )
+    .where(and(eq(secrets.id, anyRequestedId), isKnownToken))
     .prepare('read_access_snapshot'),
 );
+
+const readSnapshot = defineBatchedRead(async (database, keys: readonly SnapshotKey[]) => {
+  const rows = await getSnapshotStatement(database).execute({
+    secretIds: keys.map((key) => key.secretId),
+    tokenHashes: keys.map((key) => key.tokenHash),
+    networks: keys.map((key) => key.network),
+    windowStarts: keys.map((key) => key.windowStart),
+  });
+  return keys.map((_key, index) => rows.find((row) => row.requestIndex === index) ?? null);
+});
 
 /**
  * Returns `null` for an unknown `token` as for an unknown `secretId`. The time taken to read the
  * ciphertext would otherwise show a caller who has only the id that the secret exists.
  */
-export async function readAccessSnapshot(
+export function readAccessSnapshot(
   database: Queryable,
   { secretId, token, network }: { secretId: string; token: string; network: string },
   now: Date,
 ): Promise<AccessSnapshot | null> {
-  const windowStart = addSeconds(now, -RATE_WINDOW_SECONDS);
-  const [snapshot] = await getSnapshotStatement(database).execute({
-    secretId,
-    tokenHash: hashToken(token),
-    network,
-    windowStart,
-  });
-  return snapshot ?? null;
+  const windowStart = addSeconds(now, -RATE_WINDOW_SECONDS).toISOString();
+  return readSnapshot(database, { secretId, tokenHash: hashToken(token), network, windowStart });
 }
 
 // The two reads below follow the snapshot. Every change to their rows increments the secret's

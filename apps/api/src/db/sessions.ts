@@ -1,6 +1,7 @@
 import { SECONDS_PER_DAY, type Policy, type Role } from '@ebbkey/shared';
 import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { generateId, generateToken, hashToken } from '../tokens';
+import { defineBatchedRead } from './batched-read';
 import { definePreparedQuery, runTransaction, type Database } from './database';
 import { publishSessionRevocation } from './notifications';
 import { organisations } from './schema/organisations';
@@ -23,6 +24,7 @@ export interface Session {
 const getFindSessionQuery = definePreparedQuery((database) =>
   database
     .select({
+      tokenHash: sessions.tokenHash,
       id: sessions.id,
       userId: users.id,
       email: users.email,
@@ -34,17 +36,17 @@ const getFindSessionQuery = definePreparedQuery((database) =>
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(organisations, eq(organisations.id, users.orgId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
     .prepare('find_session'),
 );
 
-export async function findSession(
-  database: Database,
-  sessionToken: string,
-): Promise<Session | null> {
-  const tokenHash = hashToken(sessionToken);
-  const [session] = await getFindSessionQuery(database).execute({ tokenHash });
-  return session ?? null;
+const readSession = defineBatchedRead(async (database, tokenHashes: readonly Buffer[]) => {
+  const rows = await getFindSessionQuery(database).execute({ tokenHashes });
+  return tokenHashes.map((hash) => rows.find((row) => row.tokenHash.equals(hash)) ?? null);
+});
+
+export function findSession(database: Database, sessionToken: string): Promise<Session | null> {
+  return readSession(database, hashToken(sessionToken));
 }
 
 /** Returns the new session's token, which is stored only as a hash. */

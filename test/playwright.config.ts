@@ -1,30 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './support/chromium';
 
-const DISABLED_FEATURES = [
-  // Chromium renders the address bar's popups for each new context, for about a second of CPU.
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxFullPopup',
-  'WebUIOmniboxPopup',
-  // Only the last --disable-features switch applies, so this list repeats Playwright's defaults.
-  'AimEnabled',
-  'AvoidCorsURLLoaderRestartOnRedirect',
-  'AvoidUnnecessaryBeforeUnloadCheckSync',
-  'DestroyProfileOnBrowserClose',
-  'HttpsFirstBalancedModeAutoEnable',
-  'HttpsUpgrades',
-  'LensOverlay',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PaintHolding',
-  'PreconnectToSearch',
-  'SuppressFullscreenFromUnfocusedView',
-  'ThirdPartyStoragePartitioning',
-];
-
-const { executablePath, args } = getChromiumLaunchOptions();
-
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.test.ts',
@@ -37,10 +13,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions: {
-      executablePath,
-      args: [...args, `--disable-features=${DISABLED_FEATURES.join()}`],
-    },
+    launchOptions: getChromiumLaunchOptions(),
     locale: 'en-GB',
     timezoneId: 'UTC',
     // axe measures contrast wrongly during a colour or opacity transition.

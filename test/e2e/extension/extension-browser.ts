@@ -36,11 +36,11 @@ export interface ExtensionBrowser {
 
 /** Launches Chromium with the production build loaded, in a temporary profile. */
 export async function launchExtensionBrowser({
-  executablePath,
   args = [],
+  ...launchOptions
 }: LaunchOptions): Promise<ExtensionBrowser> {
   const context = await chromium.launchPersistentContext('', {
-    executablePath,
+    ...launchOptions,
     // The last switch enables the DevTools protocol's Extensions domain.
     args: [...args, `--load-extension=${BUILD_DIRECTORY}`, '--enable-unsafe-extension-debugging'],
     ignoreDefaultArgs: ['--disable-extensions'],

@@ -117,6 +117,20 @@ describe('a pending response', () => {
     expect(await screen.findByText('A response is waiting')).toBeOnTheScreen();
   });
 
+  it('hides another screen’s confirmation when its notification is tapped', async () => {
+    await pressButton(/Settings/);
+    await pressButton(/^Account/);
+    await pressButton(/^Delete account/);
+    await findHeading('Delete your account?');
+
+    context.device.push.tapNotification((await fetchEnvelope()).id);
+
+    await screen.findByText('A response is waiting');
+    expect(
+      screen.queryByText('Delete your account?', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
+
   it('can be viewed again after a restart', async () => {
     await approveResponse();
     restartApp(context.device);

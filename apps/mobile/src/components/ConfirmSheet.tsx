@@ -1,5 +1,6 @@
 import type { ConfirmationTexts } from '@ebbkey/client';
 import { useAction } from '@ebbkey/client/react';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
@@ -31,6 +32,8 @@ export function ConfirmSheet({
   menu,
 }: ConfirmSheetProps): ReactNode {
   const { runAction, isPending, errorMessage, clearError } = useAction();
+  // A tapped notification opens another screen, to which the question does not apply.
+  const isFocused = useIsFocused();
 
   function confirmAction(): void {
     runAction(async () => {
@@ -47,7 +50,7 @@ export function ConfirmSheet({
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={cancelAction}>
+    <Sheet isOpen={isOpen && isFocused} onClose={cancelAction}>
       {menu ?? (
         <View style={styles.content}>
           <Text variant="title" role="heading">

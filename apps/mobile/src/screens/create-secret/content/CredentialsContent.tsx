@@ -25,6 +25,10 @@ export function CredentialsContent(): ReactNode {
       />
       <SecretField
         label="Password"
+        // A single-line field would drop the line breaks of a pasted key. Return adds none.
+        multiline
+        isCompact
+        submitBehavior="blurAndSubmit"
         value={credentials.password}
         onChangeText={(password) => updateCredentials({ password })}
         accessory={

@@ -89,10 +89,9 @@ describe('keyboard set-up', () => {
     ['ios', /Allow Full Access/],
     ['android', /Android shows the same warning/],
   ] as const)('shows the steps for %s', async (operatingSystem, expectedStep) => {
-    await openSettings();
     jest.replaceProperty(Platform, 'OS', operatingSystem);
 
-    await pressButton(/^Keyboard/);
+    await openSettings(/^Keyboard/);
 
     expect(await screen.findByText(expectedStep)).toBeOnTheScreen();
   });

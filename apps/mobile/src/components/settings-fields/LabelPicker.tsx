@@ -1,10 +1,10 @@
 import { toggleId } from '@ebbkey/client';
 import type { Label } from '@ebbkey/shared';
 import type { ReactNode } from 'react';
-import { Chip, ChipGroup } from '../Chip';
+import { ChipGroup } from '../Chip';
+import { LabelChip } from '../LabelChip';
 import { Section } from '../Section';
 import { Text } from '../Text';
-import { formatItemName } from './item-name';
 
 interface LabelPickerProps {
   labels: Label[];
@@ -22,11 +22,9 @@ export function LabelPicker({ labels, selectedIds, onChange }: LabelPickerProps)
       ) : (
         <ChipGroup>
           {labels.map((label) => (
-            <Chip
+            <LabelChip
               key={label.id}
-              role="checkbox"
-              label={formatItemName(label)}
-              swatchColor={label.color}
+              label={label}
               isSelected={selectedIds.includes(label.id)}
               onPress={() => onChange(toggleId(selectedIds, label.id))}
             />

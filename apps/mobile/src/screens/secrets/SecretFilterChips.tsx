@@ -3,7 +3,7 @@ import { useAccount } from '@ebbkey/client/react';
 import { SECRET_STATES, type SecretFilter } from '@ebbkey/shared';
 import { useEffect, type ReactNode } from 'react';
 import { Chip, ChipBar } from '../../components/Chip';
-import { formatItemName } from '../../components/settings-fields/item-name';
+import { LabelChip } from '../../components/LabelChip';
 
 interface SecretFilterChipsProps {
   filter: SecretFilter;
@@ -34,11 +34,9 @@ export function SecretFilterChips({ filter, onChange }: SecretFilterChipsProps):
       </ChipBar>
       <ChipBar>
         {labels.map((label) => (
-          <Chip
+          <LabelChip
             key={label.id}
-            role="checkbox"
-            label={formatItemName(label)}
-            swatchColor={label.color}
+            label={label}
             isSelected={filter.labelId === label.id}
             onPress={() =>
               onChange({ labelId: filter.labelId === label.id ? undefined : label.id })

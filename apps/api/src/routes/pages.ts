@@ -12,7 +12,7 @@ function createWebAppDirectives(publicUrl: string): Directives {
     'script-src': ["'self'"],
     'style-src': ["'self'"],
     'font-src': ["'self'"],
-    'img-src': ["'self'", 'data:'],
+    'img-src': ["'self'"],
     // Safari before 15.4 does not count the origin's WebSocket as 'self'.
     'connect-src': ["'self'", publicUrl.replace(/^http/, 'ws')],
   };

@@ -1,4 +1,4 @@
-import { ProviderMarkImage, useAction, useClient, useSessionState } from '@ebbkey/client/react';
+import { ProviderMark, useAction, useClient, useSessionState } from '@ebbkey/client/react';
 import type { SignInProvider } from '@ebbkey/shared';
 import { Building2 } from 'lucide-react';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -87,7 +87,7 @@ export function SignInScreen({ prompt }: { prompt: string }): ReactNode {
           {DEFAULT_INSTANCE_PROVIDERS.map(({ provider, label }) => (
             <Button
               key={provider}
-              icon={<ProviderMarkImage provider={provider} />}
+              icon={<ProviderMark provider={provider} />}
               isPending={isPending && chosenProvider === provider}
               onClick={() => signIn({ instanceAddress: defaultInstanceUrl, provider })}
             >

@@ -1,5 +1,5 @@
 import { fetchSignInProviders } from '@ebbkey/client';
-import { ProviderMarkImage, useAction, useClient, useSessionState } from '@ebbkey/client/react';
+import { ProviderMark, useAction, useClient, useSessionState } from '@ebbkey/client/react';
 import type { SignInProvider } from '@ebbkey/shared';
 import { Info, LogIn } from 'lucide-react';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
@@ -9,8 +9,8 @@ import { ErrorNotice, Notice } from '../../components/Notice';
 import { LoadingMessage } from '../../components/Spinner';
 
 const PROVIDER_BUTTON_PROPS: Record<SignInProvider, ButtonProps> = {
-  google: { icon: () => <ProviderMarkImage provider="google" />, children: 'Continue with Google' },
-  apple: { icon: () => <ProviderMarkImage provider="apple" />, children: 'Continue with Apple' },
+  google: { icon: () => <ProviderMark provider="google" />, children: 'Continue with Google' },
+  apple: { icon: () => <ProviderMark provider="apple" />, children: 'Continue with Apple' },
   oidc: { icon: LogIn, children: 'Continue with your work account' },
 };
 
